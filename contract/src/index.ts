@@ -1,1 +1,15 @@
-export {};
+export * from "./auth";
+export * from "./chat";
+export * from "./coins";
+export * from "./commands";
+export * from "./common";
+export * from "./depot";
+export * from "./directory";
+export * from "./errors";
+export * from "./fields";
+export * from "./frames";
+export * from "./language";
+export * from "./notifications";
+export * from "./targeting";
+export * from "./tickets";
+export * from "./translation";

@@ -1,0 +1,194 @@
+import type { UserCard } from "./auth";
+import type { IsoTime, Named, Translatable } from "./common";
+import { idField, yup } from "./fields";
+
+export const chatLimits = {
+  messageLength: 4000,
+  frameBytes: 64 * 1024,
+  /** Unread counts stop here, and the app shows "99+". */
+  unreadCount: 100,
+  /** Channels in one catch-up request. */
+  catchUpChannels: 200,
+  /** Past this many changes in a channel, catch-up answers with its newest page instead. */
+  catchUpChanges: 200,
+} as const;
+
+export const chatErrors = {
+  message_empty: [400, "Write something first."],
+  message_too_long: [400, "A message can have at most {{max}} characters."],
+  malformed_frame: [400, "The frame is not valid: {{cause}}"],
+  channel_not_found: [404, "This conversation does not exist, or you are not in it."],
+  may_not_target: [403, "You may not send to these roles."],
+  no_recipients: [422, "Nobody in this channel would receive this message."],
+} as const;
+
+export const reactionEmoji = ["👍", "❤️", "😂", "🎉", "🙏", "👀"] as const;
+export type ReactionEmoji = (typeof reactionEmoji)[number];
+
+export type ChannelKind = "role" | "location" | "dm" | "ticket";
+export type MessageKind = "text" | "celebration" | "system" | "command";
+
+/** What the server says in a conversation. The app words it in the reader's language. */
+export interface SystemLine {
+  code: string;
+  values: Record<string, string | number>;
+}
+
+export interface Celebration {
+  recipientId: string;
+  recipientName: string;
+  amount: number;
+}
+
+export interface Quote extends Translatable {
+  id: string;
+  senderId: string | null;
+  senderName: string;
+  deleted?: true;
+}
+
+export interface Mention {
+  userId: string;
+  /** As it stands in the body and in every translation, with its "@". */
+  text: string;
+}
+
+/** The same for every reader of one language. The app shows senders their own `body`. */
+export interface Message extends Translatable {
+  id: string;
+  channelId: string;
+  /** Null on a system line that no person caused. */
+  senderId: string | null;
+  senderName: string;
+  clientId: string;
+  kind: MessageKind;
+  status: "sent";
+  /** Strictly rises within a channel, so it alone gives the order. */
+  createdAt: IsoTime;
+  /**
+   * Rises within a channel with each change to any message: an edit, a reaction, a translation. It is a time,
+   * not a count, so that gaps tell nothing of messages that the reader may not see.
+   */
+  version: number;
+  targetRoleIds?: string[];
+  targetAreaId?: string;
+  asksConfirmation?: true;
+  /** An agents' note in a ticket's thread. */
+  internal?: true;
+  system?: SystemLine;
+  celebration?: Celebration;
+  replyTo?: Quote;
+  mentions?: Mention[];
+  /** Who reacted, by emoji. */
+  reactions?: Partial<Record<ReactionEmoji, string[]>>;
+  editedAt?: IsoTime;
+  /** A deleted message has no text and is never unread. */
+  deletedAt?: IsoTime;
+}
+
+export interface ReadState {
+  lastReadAt: IsoTime | null;
+  unreadCount: number;
+  /** `unreadCount` covers messages up to this time. The app adds later ones as they arrive. */
+  countedThrough: IsoTime | null;
+}
+
+export interface ConversationSummary extends ReadState {
+  lastMessage: Message | null;
+}
+
+/** GET /channels → Page<Channel> (ticket threads are not listed), GET /channels/:id, POST /channels/dm */
+export interface Channel extends Named, ConversationSummary {
+  orgId: string;
+  kind: ChannelKind;
+  audienceRoleIds: string[];
+  audienceLocationIds: string[];
+  /** The two people of a direct message, or those added by name. GET /channels/:id/members → Page<Person> has everyone. */
+  memberIds: string[];
+  /** Targeted messages that stay pinned until this reader confirms them. */
+  awaitingConfirmation: Message[];
+}
+
+/** The `message.send` frame, less its type. */
+export interface SendRequest {
+  clientId: string;
+  channelId: string;
+  body: string;
+  targetRoleIds?: string[];
+  targetAreaId?: string;
+  asksConfirmation?: boolean;
+  replyToId?: string;
+  /** On a message that waited in the outbox: the newest message its sender had seen when writing it, or null for none. */
+  seenThrough?: IsoTime | null;
+}
+
+export const messageBodyField = yup.string().trim().max(chatLimits.messageLength);
+
+/**
+ * POST /catch-up → CatchUp. `version` is the highest that the app got for the channel from a newest page of history or
+ * an earlier catch-up; never from a live frame, since frames from several servers can overtake each other.
+ */
+export const catchUpSchema = yup.object({
+  channels: yup
+    .array(
+      yup.object({
+        channelId: idField.required(),
+        version: yup.number().integer().min(0).max(Number.MAX_SAFE_INTEGER).required(),
+      }),
+    )
+    .max(chatLimits.catchUpChannels)
+    .required(),
+});
+
+export type ChannelCatchUp =
+  | { channelId: string; outcome: "changes"; messages: Message[] }
+  /** Too much changed: drop what is held, and start again from this newest page. */
+  | { channelId: string; outcome: "reset"; messages: Message[]; nextCursor: string | null }
+  /** The reader may no longer open it. */
+  | { channelId: string; outcome: "gone" };
+
+/** Channels where nothing changed are left out. */
+export interface CatchUp {
+  channels: ChannelCatchUp[];
+}
+
+export interface ReachCounts {
+  recipientCount: number;
+  readCount: number;
+  confirmedCount: number;
+}
+
+export interface ReachRecipient {
+  userId: string;
+  displayName: string;
+  locationId: string | null;
+  read: boolean;
+  confirmed: boolean;
+}
+
+/** GET /messages/:id/reach */
+export interface Reach extends ReachCounts {
+  recipients: ReachRecipient[];
+}
+
+export type ClientFrame =
+  { type: "auth"; token: string } | { type: "ping" } | ({ type: "message.send" } & SendRequest);
+
+export type ChatFrame =
+  | { type: "ready" }
+  | { type: "pong" }
+  /** Answers a frame that is not a send. */
+  | { type: "error"; code: string; message: string }
+  /** For /ticket, `id` is the ticket's. */
+  | { type: "message.ack"; clientId: string; id: string; ticket?: { id: string; number: number } }
+  | { type: "message.rejected"; clientId: string; code: string; message: string; [detail: string]: unknown }
+  | { type: "message.new"; message: Message }
+  | { type: "message.updated"; message: Message }
+  | { type: "command.result"; clientId: string; result: UserCard }
+  | ({ type: "cursor.updated"; channelId: string } & ReadState)
+  /** A direct message was opened, or what awaits the reader's confirmation changed. */
+  | { type: "channel.updated"; channel: Channel }
+  | ({ type: "reach.updated"; messageId: string } & ReachCounts);
+
+/** The close code for a socket whose session is not valid. After any other, the app reconnects. */
+export const sessionEndedCloseCode = 4401;

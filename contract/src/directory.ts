@@ -1,0 +1,79 @@
+import type { IsoTime, Named } from "./common";
+
+export const directoryErrors = {
+  email_taken: [409, "Someone already uses {{email}}."],
+  last_admin: [409, "The last active admin cannot be removed."],
+  user_command_forbidden: [403, "Only admins can view user details."],
+} as const;
+
+export interface Organization {
+  id: string;
+  name: string;
+  defaultLanguage: string;
+  timeZone: string;
+  followUpHours: number;
+  monthlyAwardCap: number;
+  /** The demo's sample company, which the app marks as such. */
+  isSample: boolean;
+}
+
+export type UserStatus = "active" | "deactivated" | "locked";
+
+/** What colleagues see of each other. GET /people?q=&channelId= → Page<Person> */
+export interface Person {
+  id: string;
+  displayName: string;
+  roleIds: string[];
+  locationId: string | null;
+  language: string;
+}
+
+/** GET /me, and the admin's view of anyone. */
+export interface User extends Person {
+  orgId: string;
+  email: string;
+  departmentId: string | null;
+  status: UserStatus;
+  coinBalance: number;
+  isAdmin: boolean;
+  /** False until someone who signed in with a code has chosen one. */
+  hasPassword: boolean;
+  createdAt: IsoTime;
+}
+
+export interface Role extends Named {
+  orgId: string;
+  /** Higher is more senior. */
+  rank: number;
+}
+
+export interface Area {
+  id: string;
+  orgId: string;
+  name: string;
+}
+
+export interface Location {
+  id: string;
+  orgId: string;
+  name: string;
+  areaId: string | null;
+}
+
+export interface Department extends Named {
+  orgId: string;
+  acceptsTickets: boolean;
+  agentIds: string[];
+}
+
+/** GET /directory: the organization's structure, named in the reader's language. */
+export interface Directory {
+  organization: Organization;
+  roles: Role[];
+  areas: Area[];
+  locations: Location[];
+  departments: Department[];
+}
+
+/** The reader's own record, the structure, a name or their channels changed: fetch them again. */
+export type DirectoryFrame = { type: "directory.changed" };
