@@ -12,7 +12,8 @@ module.exports = {
       },
     ],
   },
-  // Published as ES modules only.
+  // These are published as ES modules only.
+  moduleNameMapper: { "^eld/extrasmall$": "<rootDir>/node_modules/eld/src/entries/static.extrasmall.js" },
   transformIgnorePatterns: ["/node_modules/(?!(eld|iconv-lite)/)"],
   testTimeout: 30_000,
 };

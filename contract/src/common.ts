@@ -38,3 +38,5 @@ export function foldText(text: string): string {
     .replace(/\s+/g, " ")
     .trim();
 }
+
+export const imageLimits = { megabytes: 15, megapixels: 210 } as const;

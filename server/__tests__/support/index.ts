@@ -1,0 +1,4 @@
+export * from "./client";
+export * from "./company";
+export * from "./server";
+export * from "./storage";

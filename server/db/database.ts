@@ -1,0 +1,65 @@
+import { mkdirSync } from "node:fs";
+import path from "node:path";
+import { Kysely, PostgresDialect, type Dialect } from "kysely";
+import pg from "pg";
+import type { Logger } from "pino";
+import type { Config } from "../config";
+import { OperatorError } from "../platform/operator-error";
+import { migrate } from "./migrate";
+import { sqliteDialect } from "./sqlite-driver";
+import type { Engine, Queries, Tables } from "./tables";
+
+export interface Database {
+  db: Queries;
+  engine: Engine;
+}
+
+export type DatabaseLocation = Pick<Config, "dataDir" | "databaseUrl">;
+
+// Times and counts fit in a double.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+export function sqlitePath(dataDir: string): string {
+  return path.join(dataDir, "messaging.sqlite");
+}
+
+function postgresDialect(url: string, log: Logger): Dialect {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: 10,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+  });
+  // An unheard error on a connection, idle or in use, would end the process. Its queries fail by themselves.
+  pool.on("connect", (client) => client.on("error", () => {}));
+  pool.on("error", (error) => log.warn({ err: error }, "database connection lost"));
+  return new PostgresDialect({ pool });
+}
+
+/** Opens the database and brings it up to this release's format. `onQuery` hears each statement. */
+export async function openDatabase(
+  { dataDir, databaseUrl }: DatabaseLocation,
+  log: Logger,
+  onQuery?: (sql: string) => void,
+): Promise<Database> {
+  try {
+    if (!databaseUrl) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    const db = new Kysely<Tables>({
+      dialect: databaseUrl ? postgresDialect(databaseUrl, log) : sqliteDialect(sqlitePath(dataDir)),
+      log: onQuery && (({ query }) => onQuery(query.sql)),
+    });
+    const database: Database = { db, engine: databaseUrl ? "postgres" : "sqlite" };
+    await migrate(database).catch(async (error: unknown) => {
+      await db.destroy();
+      throw error;
+    });
+    return database;
+  } catch (error) {
+    if (error instanceof OperatorError) throw error;
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new OperatorError(
+      `Cannot open the database in ${databaseUrl ? "DATABASE_URL" : "DATA_DIR"}: ${message || code}`,
+    );
+  }
+}

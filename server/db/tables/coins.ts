@@ -1,0 +1,1 @@
+export type CoinsTables = Record<never, never>;

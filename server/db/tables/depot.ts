@@ -1,0 +1,1 @@
+export type DepotTables = Record<never, never>;

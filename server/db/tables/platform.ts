@@ -1,0 +1,3 @@
+export interface PlatformTables {
+  images: { id: string; jpeg: Buffer };
+}

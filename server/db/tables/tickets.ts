@@ -1,0 +1,1 @@
+export type TicketsTables = Record<never, never>;

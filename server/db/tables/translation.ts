@@ -1,0 +1,1 @@
+export type TranslationTables = Record<never, never>;

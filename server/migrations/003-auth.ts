@@ -1,0 +1,3 @@
+import type { SchemaChange } from "./schema-change";
+
+export const auth: SchemaChange = async () => {};

@@ -1,0 +1,48 @@
+import { imageLimits } from "@business-messaging/contract";
+import sharp from "sharp";
+import type { Queries } from "../db/tables";
+import { newId } from "./ids";
+import { found, Refusal } from "./refusal";
+
+sharp.cache(false);
+// Uploads reach only the decoders of ordinary pictures; not, say, SVG's.
+sharp.block({ operation: ["VipsForeignLoad"] });
+sharp.unblock({
+  operation: [
+    "VipsForeignLoadJpegBuffer",
+    "VipsForeignLoadPngBuffer",
+    "VipsForeignLoadWebpBuffer",
+    "VipsForeignLoadNsgifBuffer",
+  ],
+});
+
+/** An upright JPEG within `longestSide`, with no metadata, so no location. Slow: call it before the transaction. */
+export async function prepareImage(upload: Buffer, longestSide: number): Promise<Buffer> {
+  try {
+    return await sharp(upload, { limitInputPixels: imageLimits.megapixels * 1e6, failOn: "error" })
+      .autoOrient()
+      .resize(longestSide, longestSide, { fit: "inside", withoutEnlargement: true })
+      .flatten({ background: "white" })
+      .jpeg({ quality: 80 })
+      .toBuffer();
+  } catch (error) {
+    throw /pixel limit/.test(String(error))
+      ? new Refusal("image_too_large", { megapixels: imageLimits.megapixels })
+      : new Refusal("not_an_image");
+  }
+}
+
+/** Pictures live in the database, so that every node and every backup has them. */
+export async function storeImage(db: Queries, jpeg: Buffer): Promise<string> {
+  const id = newId();
+  await db.insertInto("images").values({ id, jpeg }).execute();
+  return id;
+}
+
+export async function readImage(db: Queries, id: string): Promise<Buffer> {
+  return found(await db.selectFrom("images").select("jpeg").where("id", "=", id).executeTakeFirst()).jpeg;
+}
+
+export async function deleteImage(db: Queries, id: string): Promise<void> {
+  await db.deleteFrom("images").where("id", "=", id).execute();
+}

@@ -1,0 +1,25 @@
+import { yup, type FieldProblem } from "@business-messaging/contract";
+import { Refusal } from "./refusal";
+
+const maxNesting = 8;
+
+/** PostgreSQL cannot store a NUL, and nothing that people send nests deeply. */
+function refuseUnstorable(value: unknown, field: string, depth: number): void {
+  if (depth > maxNesting || (typeof value === "string" && value.includes("\0")))
+    throw new Refusal("invalid", { field });
+  if (typeof value !== "object" || value === null) return;
+  for (const [key, inner] of Object.entries(value)) refuseUnstorable(inner, field || key, depth + 1);
+}
+
+/** Checks input against the schema that the app's form uses, and drops unknown fields. */
+export function validate<Value>(schema: yup.Schema<Value>, input: unknown): Value {
+  refuseUnstorable(input, "", 0);
+  try {
+    return schema.validateSync(input, { stripUnknown: true });
+  } catch (error) {
+    if (!(error instanceof yup.ValidationError)) throw error;
+    const [problem] = error.errors as unknown as (FieldProblem | string)[];
+    const { code, ...details }: FieldProblem = typeof problem === "object" ? problem : { code: "invalid" };
+    throw new Refusal(code, { ...details, field: error.path || undefined });
+  }
+}
