@@ -1,10 +1,15 @@
 import type { UserCard } from "./auth";
-import type { IsoTime, Named, Translatable } from "./common";
-import { idField, yup } from "./fields";
+import type { IsoTime, Named, Page, Translatable } from "./common";
+import type { Person } from "./directory";
+import { idField, pageQuerySchema, yup } from "./fields";
 
 export const chatLimits = {
   messageLength: 4000,
-  frameBytes: 64 * 1024,
+  frameBytes: 256 * 1024,
+  targetRoles: 200,
+  searchLength: 200,
+  /** The least time between two reminders about one message. */
+  reminderMinutes: 5,
   /** Unread counts stop here, and the app shows "99+". */
   unreadCount: 100,
   /** Channels in one catch-up request. */
@@ -20,6 +25,18 @@ export const chatErrors = {
   channel_not_found: [404, "This conversation does not exist, or you are not in it."],
   may_not_target: [403, "You may not send to these roles."],
   no_recipients: [422, "Nobody in this channel would receive this message."],
+  may_not_target_area: [403, "You may send only to your own area."],
+  targeting_needs_channel: [422, "Roles can be targeted only in a channel."],
+  confirmation_needs_roles: [422, "Choose the roles that should confirm."],
+  quote_not_found: [404, "The message that you are replying to is not here."],
+  not_your_message: [403, "You may change only your own messages."],
+  message_deleted: [409, "This message was deleted."],
+  message_not_editable: [409, "This kind of message cannot be changed."],
+  confirmation_not_asked: [409, "This message does not ask you to confirm."],
+  reminded_recently: [429, "You can remind them again in {{minutes}} min."],
+  dm_with_self: [422, "Choose someone other than yourself."],
+  recipient_deactivated: [409, "This person's account is deactivated."],
+  command_needs_app: [422, "Use /{{command}} from the app, which opens a form for it."],
 } as const;
 
 export const reactionEmoji = ["👍", "❤️", "😂", "🎉", "🙏", "👀"] as const;
@@ -72,6 +89,8 @@ export interface Message extends Translatable {
   version: number;
   targetRoleIds?: string[];
   targetAreaId?: string;
+  /** A reply that went to the audience of the targeted message it answers. It has no reach of its own. */
+  inheritsAudience?: true;
   asksConfirmation?: true;
   /** An agents' note in a ticket's thread. */
   internal?: true;
@@ -107,6 +126,40 @@ export interface Channel extends Named, ConversationSummary {
   memberIds: string[];
   /** Targeted messages that stay pinned until this reader confirms them. */
   awaitingConfirmation: Message[];
+  memberCount: number;
+}
+
+export const openDirectMessageSchema = yup.object({ userId: idField.required() });
+
+/** GET /channels/:id/members, by name. */
+export interface MemberPage extends Page<Person> {
+  total: number;
+}
+
+/** GET /channels/:id/messages → MessagePage. `around` is a message id, which the page then has in its middle. */
+export const historyQuerySchema = pageQuerySchema.shape({ around: idField });
+
+/** Always newest first. Pass either cursor as `cursor`: `nextCursor` leads to older messages. */
+export interface MessagePage extends Page<Message> {
+  /** Null when the page reaches the newest message. */
+  newerCursor: string | null;
+}
+
+/** PUT /channels/:id/cursor → ReadState */
+export const cursorSchema = yup.object({ messageId: idField.required() });
+
+const targetRolesField = yup.array(idField.required()).max(chatLimits.targetRoles);
+
+/** POST /channels/:id/audience → AudiencePreview. It refuses as the send would, but for a count of 0. */
+export const audienceSchema = yup.object({
+  targetRoleIds: targetRolesField.min(1).required(),
+  targetAreaId: idField.nullable(),
+});
+
+export interface AudiencePreview {
+  recipientCount: number;
+  /** The area that the message would be kept to: the one asked for, or the sender's own. */
+  targetAreaId: string | null;
 }
 
 /** The `message.send` frame, less its type. */
@@ -123,6 +176,25 @@ export interface SendRequest {
 }
 
 export const messageBodyField = yup.string().trim().max(chatLimits.messageLength);
+
+/** PATCH /messages/:id → Message. The body is held to the same rules as a send's. */
+export const editMessageSchema = yup.object({ body: yup.string().strict().defined() });
+
+/** POST /messages/:id/reactions → Message. `reacted: false` takes the reaction back. */
+export const reactionSchema = yup.object({
+  emoji: yup.string().oneOf(reactionEmoji).required(),
+  reacted: yup.boolean().default(true),
+});
+
+/** GET /search → Page<SearchHit>, newest first. Every word must be there; the last may be unfinished. */
+export const searchQuerySchema = pageQuerySchema.shape({
+  q: yup.string().trim().max(chatLimits.searchLength).required(),
+  channelId: idField,
+});
+
+export interface SearchHit extends Message {
+  channelKind: ChannelKind;
+}
 
 /**
  * POST /catch-up → CatchUp. `version` is the highest that the app got for the channel from a newest page of history or
@@ -171,8 +243,23 @@ export interface Reach extends ReachCounts {
   recipients: ReachRecipient[];
 }
 
+/** POST /messages/:id/remind: notifies those who have not confirmed or, where that was not asked, not read. */
+export interface Reminded {
+  remindedCount: number;
+}
+
+/** GET /messages/:id/translations → Page<Rendition>: for its sender, a message in each language of its readers. */
+export interface Rendition extends Translatable {
+  language: string;
+  readerCount: number;
+}
+
 export type ClientFrame =
-  { type: "auth"; token: string } | { type: "ping" } | ({ type: "message.send" } & SendRequest);
+  | { type: "auth"; token: string }
+  | { type: "ping" }
+  | ({ type: "message.send" } & SendRequest)
+  /** Does what PUT /channels/:id/cursor does, for far less. `cursor.updated` follows. */
+  | { type: "cursor.set"; channelId: string; messageId: string };
 
 export type ChatFrame =
   | { type: "ready" }
