@@ -12,12 +12,7 @@ type Data = Float32Array | Int8Array | Uint8Array | Int32Array | BigInt64Array;
 type Attribute = number | number[] | { float: number } | OnnxGraph;
 
 const RUNTIME_DOMAIN = "com.microsoft";
-const RUNTIME_OPERATORS = new Set([
-  "MatMulIntegerToFloat",
-  "MultiHeadAttention",
-  "QGemm",
-  "SkipLayerNormalization",
-]);
+const RUNTIME_OPERATORS = new Set(["MatMulIntegerToFloat", "MultiHeadAttention", "QGemm"]);
 
 function elementTypeOf(data: Data): ElementType {
   if (data instanceof Float32Array) return FLOAT;

@@ -164,13 +164,11 @@ class TranslationGraph {
   private chooseTokens(step: OnnxGraph, layers: Layers, state: Value): Value {
     const { targetEmbeddings, logitsMultiplier, width } = this.model;
     const outputs = Math.ceil(targetEmbeddings.values.length / width / LOGIT_BLOCK) * LOGIT_BLOCK;
-    const values = new Int8Array(outputs * width);
-    values.set(targetEmbeddings.values);
     const bias = new Float32Array(outputs).fill(NEVER_CHOSEN);
     bias.set(this.file.floats("decoder_ff_logit_out_b"));
     bias[UNKNOWN_TOKEN] = NEVER_CHOSEN;
 
-    const weights = { values, outputs, multiplier: targetEmbeddings.multiplier };
+    const weights = { ...targetEmbeddings, inputs: width, outputs };
     const logits = layers.multiply(layers.quantize(state, logitsMultiplier), weights, bias);
     const blocks = step.op("Reshape", [logits, step.integers(0, -1, LOGIT_BLOCK)]);
     const block = step.op("ArgMax", [step.op("ReduceMax", [blocks], { axes: [2], keepdims: 0 })], {
