@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import {
+  Platform,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from "react-native";
+import { directionOf, useDirection, type Direction } from "@/core/i18n";
+import { typeScale, useTheme, type ColorName, type TextVariant } from "@/core/theme";
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: "start" | "center" | "end";
+  /** Someone's own words: they are aligned by their direction, not the interface's. */
+  directionFrom?: string;
+}
+
+/** Aligns text to where `direction` starts. Phones mirror left and right in a right-to-left layout; browsers do not. */
+export function alignToStart(direction: Direction, layout: Direction): TextStyle {
+  const startsAtLeft = Platform.OS === "web" ? direction === "ltr" : direction === layout;
+  return { textAlign: startsAtLeft ? "left" : "right" };
+}
+
+const opposite = { ltr: "rtl", rtl: "ltr" } as const;
+
+export function Text({
+  variant = "body",
+  color = "text",
+  align = "start",
+  directionFrom,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  const layout = useDirection();
+  const direction = directionFrom === undefined ? layout : directionOf(directionFrom);
+  const alignment: TextStyle =
+    align === "center"
+      ? { textAlign: "center" }
+      : alignToStart(align === "start" ? direction : opposite[direction], layout);
+  return (
+    <NativeText
+      {...props}
+      style={[
+        typeScale[variant],
+        { color: colors[color] },
+        alignment,
+        directionFrom !== undefined && { writingDirection: direction },
+        // Spacing letters apart breaks the joins of Arabic script.
+        layout === "rtl" && { letterSpacing: 0 },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export { goBack, navigate, replace } from "./navigate";
+export type { Area, RouteName, ScreenProps } from "./routes";
+export { useHeader } from "./useHeader";
