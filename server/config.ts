@@ -1,3 +1,4 @@
+import { isIP } from "node:net";
 import path from "node:path";
 import envPaths from "env-paths";
 import { OperatorError } from "./platform/operator-error";
@@ -26,6 +27,9 @@ export interface Config {
 
 const mozillaRegistry =
   "https://storage.googleapis.com/moz-fx-translations-data--303e-prod-translations-data/db/models.json";
+
+const comma = /\s*,\s*/;
+const isAddressOrRange = (text: string): boolean => isIP(text.replace(/\/\d{1,3}$/, "")) > 0;
 
 type Environment = Record<string, string | undefined>;
 
@@ -77,7 +81,10 @@ export function loadConfig(env: Environment = process.env): Config {
     modelsUrl: text("MODELS_URL") === "off" ? null : (url("MODELS_URL", "https", "http") ?? mozillaRegistry),
     publicUrl: url("PUBLIC_URL", "https", "http")?.replace(/\/$/, "") ?? null,
     tls: certFile && keyFile ? { certFile, keyFile } : null,
-    trustedProxies: text("TLS_PROXY")?.split(/\s*,\s*/) ?? [],
+    trustedProxies:
+      checked("TLS_PROXY", "IP addresses or ranges, with commas between", (list) =>
+        list.split(comma).every(isAddressOrRange),
+      )?.split(comma) ?? [],
     smtp: smtpUrl && smtpFrom ? { url: smtpUrl, from: smtpFrom } : null,
     metricsPort: port("METRICS_PORT"),
     logLevel: oneOf("LOG_LEVEL", "debug", "info", "warn", "error", "silent") ?? "info",

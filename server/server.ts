@@ -5,6 +5,7 @@ import type { Config } from "./config";
 import { openCore, type CoreOptions } from "./core";
 import { createHttpServer } from "./http/http-server";
 import { route, type Route, type Subject } from "./http/route";
+import { serveMetrics } from "./ops/metrics";
 import { acceptSockets } from "./realtime/sockets";
 
 export interface RunningServer extends App {
@@ -29,6 +30,7 @@ export async function startServer(config: Config, options: ServerOptions = {}): 
 
   const http = await createHttpServer(core, routes, (token) => auth.authenticate(token));
   const sockets = acceptSockets(core, http.server, { hub: app.hub, auth, chat });
+  const stopMetrics = config.metricsPort === null ? null : await serveMetrics(app, http, config.metricsPort);
   await http.listen({ host: config.host, port: config.port, backlog: 4096 });
   for (const subject of subjects) await subject.start?.();
 
@@ -38,6 +40,7 @@ export async function startServer(config: Config, options: ServerOptions = {}): 
     routes,
     url: `${config.tls ? "https" : "http"}://${config.host.includes(":") ? `[${config.host}]` : config.host}:${port}`,
     async close() {
+      stopMetrics?.();
       await Promise.all([http.close(), sockets.close()]);
       for (const subject of subjects.toReversed()) await subject.stop?.();
       await core.close();

@@ -1,4 +1,3 @@
-import { readFileSync } from "node:fs";
 import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import Fastify, {
@@ -11,6 +10,7 @@ import type { Core } from "../core";
 import { Refusal } from "../platform/refusal";
 import { megabyte, mountRoutes, type Authenticate } from "./mount";
 import type { Route } from "./route";
+import { readCertificate } from "./transport";
 import { serveWebApp } from "./web-app";
 
 export async function createHttpServer(
@@ -34,7 +34,7 @@ export async function createHttpServer(
   }
 
   const http = Fastify({
-    https: config.tls && { cert: readFileSync(config.tls.certFile), key: readFileSync(config.tls.keyFile) },
+    https: config.tls && readCertificate(config.tls),
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     requestTimeout: 300_000,
     frameworkErrors: answerError,
