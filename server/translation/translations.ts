@@ -1,4 +1,5 @@
-import type { Translatable } from "@business-messaging/contract";
+import type { NameKind, Translatable } from "@business-messaging/contract";
+import type { Queries } from "../db/tables";
 import type { Transaction } from "../db/transaction";
 import type { Roster, TypedName } from "../roster/roster";
 import type { Priority } from "./sentence-engine";
@@ -13,7 +14,7 @@ export interface SourceText {
   orgId: string;
   body: string;
   sourceLang: string;
-  /** Texts of one lane (a channel) are translated in order, and lanes take turns. */
+  /** Texts of one lane (a channel) are started in order, and lanes take turns. */
   lane?: string;
 }
 
@@ -53,4 +54,10 @@ export interface Translations {
     kind: TextKind,
     handle: (tx: Transaction, settled: (SettledText & Translatable)[]) => Promise<void>,
   ): void;
+  /** Every finished translation of up to 500 texts, in any language. Owes nothing. */
+  stored(db: Queries, textIds: readonly string[]): Promise<Map<string, string[]>>;
+  /** Puts a subject's names on the page where admins correct translations. The roster's are there already. */
+  listNames(kind: NameKind, list: (orgId: string) => Promise<TypedName[]>): void;
+  /** How many translations are owed, over all organizations. */
+  backlog(): Promise<number>;
 }

@@ -1,0 +1,47 @@
+import { keepsQuantities } from "./quantities";
+import { hasLetters, wordsOf } from "./scripts";
+
+/**
+ * `stutter` (a word said twice where the source has none) is only a reason to try again: "had had" is English.
+ * The others must never be shown.
+ */
+export type Fault = "pieces" | "quantities" | "empty" | "loop" | "length" | "stutter";
+
+/** The most times that one phrase of up to eight words follows itself. */
+function longestRepetition(words: string[]): number {
+  let longest = 1;
+  for (let period = 1; period <= 8 && period * 2 <= words.length; period++) {
+    let run = 0;
+    for (let position = period; position < words.length; position++) {
+      run = words[position] === words[position - period] ? run + 1 : 0;
+      longest = Math.max(longest, Math.floor(run / period) + 1);
+    }
+  }
+  return longest;
+}
+
+/** A length that is comparable across scripts: one Chinese or Korean character says as much as about three letters. */
+function weightOf(words: string[]): number {
+  const letters = words.join("");
+  return letters.length + 2 * (letters.match(/[\u3040-\u9fff\uac00-\ud7af]/g)?.length ?? 0);
+}
+
+const stutteredLetters = /(\p{L}{1,6}?)\1{5,}|([^\s\d])\2{7,}/u;
+
+/** Compares a sentence with its translation, both without their stand-ins. */
+export function findFault(source: string, from: string, translation: string, to: string): Fault | null {
+  const sourceWords = wordsOf(source.toLowerCase());
+  const words = wordsOf(translation.toLowerCase());
+  if (words.length === 0 || (!hasLetters(translation) && sourceWords.length > 2)) return "empty";
+
+  const [allowed, repeated] = [longestRepetition(sourceWords), longestRepetition(words)];
+  if (repeated > allowed + 1 && repeated > allowed * 1.5) return "loop";
+  if (stutteredLetters.test(translation) && !stutteredLetters.test(source)) return "loop";
+
+  const [sourceWeight, weight] = [weightOf(sourceWords), weightOf(words)];
+  if (weight > sourceWeight * 2.2 + 24 || weight < sourceWeight * 0.45 - 8) return "length";
+  if (!keepsQuantities(source, from, translation, to)) return "quantities";
+  return repeated > allowed && words.length <= 2 * sourceWords.length + 2 && sourceWords.length <= 4
+    ? "stutter"
+    : null;
+}

@@ -1,0 +1,81 @@
+import { findFault, type Fault } from "./checks";
+import { anyMarker, type Masked } from "./pieces";
+import { hasLetters, writingOf } from "./scripts";
+import { disguiseSentence, type Disguise } from "./stand-ins";
+
+/** One direction of one engine. */
+export interface Hop {
+  from: string;
+  to: string;
+  isRough: boolean;
+  run(sentence: string): Promise<string | null>;
+}
+
+interface Way extends Disguise {
+  dropsFullStop: boolean;
+}
+
+const firstWay: Way = { pieces: "own", hidesQuantities: false, dropsFullStop: false };
+const morePrudent = { own: "common", common: "labels", labels: "brackets", brackets: undefined } as const;
+
+function nextWay(way: Way, fault: Fault): Way | undefined {
+  if (fault === "quantities" && !way.hidesQuantities) return { ...way, hidesQuantities: true };
+  if (fault !== "pieces" && !way.dropsFullStop) return { ...way, dropsFullStop: true };
+  const pieces = morePrudent[way.pieces];
+  return pieces && { ...way, pieces };
+}
+
+async function translateWhole(sentence: Masked, { from, to, isRough, run }: Hop): Promise<Masked | null> {
+  // A name would be transliterated into another script, and Apertium translates the ones it knows.
+  const usesNames = !isRough && writingOf(from).isLatin && writingOf(to).isLatin;
+  const faults = new Map<string, Fault>();
+  let stuttering: Masked | null = null;
+
+  for (let way: Way | undefined = firstWay; way;) {
+    const disguised = disguiseSentence(sentence, way, from, to, usesNames);
+    const input: string = way.dropsFullStop ? disguised.input.replace(/[.。।]$/, "") : disguised.input;
+    let fault: Fault | null | undefined = faults.get(input);
+    if (!fault) {
+      const output = (await run(input))?.replace(/[^\S\u00a0\u202f]+/g, " ").trim();
+      const result = output ? disguised.read(output) : undefined;
+      fault = result
+        ? findFault(disguised.withoutStandIns, from, result.withoutStandIns, to)
+        : output
+          ? "pieces"
+          : "empty";
+      if (!fault) return result!.translation;
+      if (fault === "stutter") stuttering ??= result!.translation;
+      faults.set(input, fault);
+    }
+    way = nextWay(way, fault);
+  }
+  return (
+    stuttering && { ...stuttering, text: stuttering.text.replace(/^([\p{L} ]+)[,.!]? \1(?=[.!?]?$)/iu, "$1") }
+  );
+}
+
+/** What a model drops or garbles in a long sentence, it often manages a clause at a time. */
+async function translateByClause(sentence: Masked, hop: Hop): Promise<Masked | null> {
+  const clauses = sentence.text.split(/((?:[,;:]| [-–—]) |[，；：])/);
+  if (clauses.length === 1) return null;
+  const pieces = [...sentence.pieces];
+  const results = await Promise.all(
+    clauses.map((text) => {
+      const clause = { text, pieces: pieces.splice(0, text.match(anyMarker)?.length ?? 0) };
+      return hasLetters(text) ? translateWhole(clause, hop) : clause;
+    }),
+  );
+  if (!results.every((result) => result !== null)) return null;
+  return {
+    text: results
+      .map(({ text }, position) => (position < results.length - 1 ? text.replace(/\.$/, "") : text))
+      .join(""),
+    pieces: results.flatMap((result) => result.pieces),
+  };
+}
+
+/** Translates a tidied sentence, trying other ways until a result passes every check. Null if none does. */
+export async function translateSentence(sentence: Masked, hop: Hop): Promise<Masked | null> {
+  if (!hasLetters(sentence.text)) return sentence;
+  return (await translateWhole(sentence, hop)) ?? translateByClause(sentence, hop);
+}

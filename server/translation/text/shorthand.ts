@@ -1,0 +1,49 @@
+/** Chat spellings that models do not know. Only those with one likely meaning are listed. */
+const spellings: Record<string, string> = {
+  en: `u=you,ur=your,pls=please,plz=please,thx=thanks,thnx=thanks,ty=thank you,tmrw=tomorrow,tmr=tomorrow,
+    tonite=tonight,bc=because,cuz=because,idk=I don't know,omw=on my way,brb=be right back,np=no problem,
+    asap=as soon as possible,btw=by the way,fyi=for your information,nvm=never mind,lmk=let me know,rn=right now,
+    ppl=people,mgr=manager,mins=minutes,gonna=going to,wanna=want to,gotta=have to,i=I,im=I'm,ive=I've,dont=don't,
+    doesnt=doesn't,didnt=didn't,cant=can't,wont=won't,isnt=isn't,arent=aren't,wasnt=wasn't,havent=haven't,
+    hasnt=hasn't,couldnt=couldn't,shouldnt=shouldn't,wouldnt=wouldn't,thats=that's,whats=what's,whos=who's,
+    theres=there's,youre=you're,theyre=they're`,
+  es: `q=que,xq=porque,pq=porque,tb=también,tmb=también,xfa=por favor,porfa=por favor,porfavor=por favor,
+    grax=gracias,dnd=dónde,ntp=no te preocupes,finde=fin de semana,mñn=mañana,manana=mañana`,
+  fr: `stp=s'il te plaît,svp=s'il vous plaît,bcp=beaucoup,pk=pourquoi,pq=pourquoi,dsl=désolé,bjr=bonjour,slt=salut,
+    mrc=merci,jsp=je ne sais pas,rdv=rendez-vous,tjrs=toujours,ajd=aujourd'hui,auj=aujourd'hui,qqn=quelqu'un,pb=problème`,
+  pt: `vc=você,vcs=vocês,voce=você,voces=vocês,q=que,pq=porque,tb=também,tbm=também,tambem=também,hj=hoje,
+    amanha=amanhã,nao=não,ñ=não,td=tudo,mt=muito,mto=muito,pf=por favor,pfv=por favor,pfvr=por favor,obg=obrigado,
+    vlw=obrigado,blz=está bem,qdo=quando,qnd=quando,cmg=comigo,ngm=ninguém,alguem=alguém,ninguem=ninguém,dps=depois,
+    agr=agora,msg=mensagem,tô=estou,to=estou,tá=está,ta=está,tava=estava,estao=estão,ja=já,eh=é,oq=o que,
+    cadê=onde está,cade=onde está,pra=para,ate=até,sao=são`,
+  de: `vllt=vielleicht,vlt=vielleicht,evtl=eventuell,nix=nichts`,
+  ru: `спс=спасибо,пж=пожалуйста,пжл=пожалуйста,щас=сейчас,сёдня=сегодня`,
+};
+
+const tables = new Map(
+  Object.entries(spellings).map(([language, list]) => [
+    language,
+    new Map(list.split(/,\s*/).map((entry) => entry.split("=") as [string, string])),
+  ]),
+);
+
+const looseWord = /(?<![\p{L}\p{N}'’./-])\p{L}\p{Ll}*(?![\p{L}\p{N}/-]|\.\p{L})/gu;
+
+export function spellOut(sentence: string, language: string): string {
+  const table = tables.get(language);
+  return (
+    sentence
+      // "obrigadooooo". No language but German triples a letter.
+      .replace(
+        language === "de" ? /(\p{Ll})\1{3,}/gu : /([^\P{Ll}iwx])\1{2,}/gu,
+        (run, letter: string, offset: number, whole: string) =>
+          language === "en" && "oel".includes(letter) && /^\p{L}/u.test(whole.slice(offset + run.length))
+            ? letter + letter
+            : letter,
+      )
+      .replace(
+        looseWord,
+        (word, offset: number) => table?.get(offset === 0 ? word.toLowerCase() : word) ?? word,
+      )
+  );
+}
