@@ -39,7 +39,7 @@ export function createApp(core: Core, options: AppOptions = {}): App {
   const notifications = createNotifications(core, { hub, chat, push });
   const tickets = createTickets(core, { hub, chat, push, translations });
   const coins = createCoins(core, { chat, push });
-  const depot = createDepot(core, { push, translations });
+  const depot = createDepot(core, { ledger: coins.ledger, push, translations });
   return {
     core,
     hub,
