@@ -31,8 +31,8 @@ export async function startServer(config: Config, options: ServerOptions = {}): 
   const http = await createHttpServer(core, routes, (token) => auth.authenticate(token));
   const sockets = acceptSockets(core, http.server, { hub: app.hub, auth, chat });
   const stopMetrics = config.metricsPort === null ? null : await serveMetrics(app, http, config.metricsPort);
-  await http.listen({ host: config.host, port: config.port, backlog: 4096 });
   for (const subject of subjects) await subject.start?.();
+  await http.listen({ host: config.host, port: config.port, backlog: 4096 });
 
   const { port } = http.server.address() as AddressInfo;
   return {
