@@ -24,8 +24,9 @@ interface Worker {
 export const MEGABYTE = 2 ** 20;
 /** A child with no model: Node, the runtime, and room to load a model and run a batch. */
 const CHILD_BYTES = 200 * MEGABYTE;
-/** Less waiting work than this is done before another child could load its model. */
-const WORTH_SHARING_BYTES = 4 * BATCH_BYTES;
+/** With less work waiting than these, it is done before a spare child could load a model, or start. */
+const WORTH_LOADING_BYTES = 4 * BATCH_BYTES;
+const WORTH_STARTING_BYTES = 12 * BATCH_BYTES;
 const SPARE_IDLE_MS = 60_000;
 
 /** The weights, a second copy of the embeddings, and the vocabulary. */
@@ -109,14 +110,16 @@ export class ChildPool {
   /** Has a spare child load a model in demand. It gets no sentences with it, since they would wait for the load. */
   private prepareSpare(): void {
     const demand = this.queue.demand();
-    if (sum(demand.map(({ waitingBytes }) => waitingBytes)) < WORTH_SHARING_BYTES) return;
+    const waitingBytes = sum(demand.map((lane) => lane.waitingBytes));
+    if (waitingBytes < WORTH_LOADING_BYTES) return;
     // Only a model that the main child has taken up, so that one which cannot load is not tried without end.
     const model = demand.find(({ model: { name } }) => this.main?.models.has(name))?.model;
     if (!model) return;
     let spare = this.spares.find(({ busy }) => !busy);
     if (!spare) {
-      if (this.spares.length + 1 >= this.settings.maxChildren || !this.fits(CHILD_BYTES + memoryOf(model)))
-        return;
+      const running = this.spares.length + 1;
+      if (running >= this.settings.maxChildren || waitingBytes < running * WORTH_STARTING_BYTES) return;
+      if (!this.fits(CHILD_BYTES + memoryOf(model))) return;
       spare = this.startWorker();
       this.spares.push(spare);
     }
