@@ -40,7 +40,10 @@ export class OnnxGraph {
   readonly proto: onnx.GraphProto;
   private valueCount = 0;
 
-  constructor(name: string) {
+  constructor(
+    name: string,
+    private readonly parent?: OnnxGraph,
+  ) {
     this.proto = onnx.GraphProto.create({ name });
   }
 
@@ -54,6 +57,8 @@ export class OnnxGraph {
   }
 
   constant(data: Data, dims: number[] = [data.length]): Value {
+    // The runtime keeps a second copy of whatever a loop's body holds.
+    if (this.parent) return this.parent.constant(data, dims);
     const name = this.newValue();
     const rawData = new Uint8Array(data.buffer, data.byteOffset, data.byteLength);
     this.proto.initializer.push({ name, dims, dataType: elementTypeOf(data), rawData });

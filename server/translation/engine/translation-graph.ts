@@ -105,7 +105,7 @@ class TranslationGraph {
   /** Each step carries on only the sentences that have not ended, with their last token and their cells. */
   private decode(encoded: Value, embed: Embed): void {
     const { main, model } = this;
-    const step = new OnnxGraph("step");
+    const step = new OnnxGraph("step", main);
     const layers = new Layers(step, this.file);
     const position = step.input("position", INT64, 0);
     step.input("goingOn", BOOL, 0);
