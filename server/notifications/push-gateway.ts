@@ -1,11 +1,23 @@
-import type { AppNotification } from "@business-messaging/contract";
+import {
+  notificationLimits,
+  type AppNotification,
+  type NotificationFrame,
+  type NotificationKind,
+} from "@business-messaging/contract";
 import type { Core } from "../core";
+import { rowsPerStatement } from "../db/columns";
+import type { NotificationRow } from "../db/tables/notifications";
 import type { Transaction } from "../db/transaction";
+import { minute } from "../platform/clock";
+import { chunked, groupBy } from "../platform/collections";
+import { newId } from "../platform/ids";
 
 export interface PushPayload extends Pick<AppNotification, "kind" | "channelId" | "messageId" | "ticketId"> {
   orgId: string;
   actorId?: string;
   values?: AppNotification["values"];
+  /** The time of the message that it announces, so that reading up to that message marks it seen. Otherwise now. */
+  at?: number;
 }
 
 export interface Push {
@@ -27,11 +39,124 @@ export interface PushGateway {
   ): Promise<void>;
 }
 
-export function createPushGateway(_core: Core): PushGateway {
+/** What all the recipients of one push have in common. */
+export type Notice = Omit<NotificationRow, "userId" | "mailDueAt">;
+
+export interface RecordedPush {
+  userIds: string[];
+  notice: Notice;
+}
+
+declare module "../db/bus" {
+  interface BusEvents {
+    "notifications.recorded": { pushes: RecordedPush[] };
+  }
+}
+
+const mailedKinds: readonly NotificationKind[] = [
+  "ticket.follow_up",
+  "ticket.escalated",
+  "message.targeted",
+  "message.reminder",
+];
+
+/** Each read is one more branch of an OR, and SQLite limits how deep those nest. */
+const readsPerStatement = 200;
+
+/** Tells each user's devices which of their notifications no longer count as unread. */
+export function announceCleared(tx: Transaction, rows: readonly { userId: string; id: string }[]): void {
+  const byUser = [...groupBy(rows, (row) => row.userId)].map(([userId, own]) => ({
+    userId,
+    ids: own.map((row) => row.id),
+  }));
+  for (const alike of groupBy(byUser, ({ ids }) => ids.join()).values()) {
+    const frame: NotificationFrame = { type: "notification.cleared", ids: alike[0]?.ids ?? [] };
+    tx.publish({ type: "frame", userIds: alike.map(({ userId }) => userId), frame });
+  }
+}
+
+function toNotice(payload: PushPayload, now: number): Notice {
   return {
-    register: async () => {},
-    send: async () => {},
-    withdraw: async () => {},
-    markRead: async () => {},
+    id: newId(),
+    orgId: payload.orgId,
+    kind: payload.kind,
+    actorId: payload.actorId ?? null,
+    channelId: payload.channelId ?? null,
+    messageId: payload.messageId ?? null,
+    ticketId: payload.ticketId ?? null,
+    details: JSON.stringify(payload.values ?? {}),
+    createdAt: payload.at ?? now,
+    readAt: null,
+  };
+}
+
+/** The gateway with no vendor: it records notifications, and they reach the app over its own socket. */
+export function createPushGateway(core: Core): PushGateway {
+  return {
+    register: (userId, token) =>
+      core.transact(async ({ db }) => {
+        const owner = { userId, registeredAt: core.clock.now() };
+        await db
+          .insertInto("pushDevices")
+          .values({ token, ...owner })
+          .onConflict((conflict) => conflict.column("token").doUpdateSet(owner))
+          .execute();
+        const newest = db
+          .selectFrom("pushDevices")
+          .select("token")
+          .where("userId", "=", userId)
+          .orderBy("registeredAt", "desc")
+          .limit(notificationLimits.devices);
+        await db
+          .deleteFrom("pushDevices")
+          .where("userId", "=", userId)
+          .where("token", "not in", newest)
+          .execute();
+      }),
+
+    async send(tx, pushes) {
+      const now = core.clock.now();
+      const recorded = pushes
+        .filter(({ userIds }) => userIds.length > 0)
+        .map(({ userIds, payload }) => ({ userIds: [...new Set(userIds)], notice: toNotice(payload, now) }));
+      if (recorded.length === 0) return;
+      const rows = recorded.flatMap(({ userIds, notice }) => {
+        const isMailed = core.mailer !== null && mailedKinds.includes(notice.kind);
+        const mailDueAt = isMailed ? now + notificationLimits.digestAfterMinutes * minute : null;
+        return userIds.map((userId) => ({ ...notice, userId, mailDueAt }));
+      });
+      for (const chunk of chunked(rows, rowsPerStatement))
+        await tx.db.insertInto("notifications").values(chunk).execute();
+      tx.publish({ type: "notifications.recorded", pushes: recorded });
+    },
+
+    async withdraw(tx, messageId) {
+      const removed = await tx.db
+        .deleteFrom("notifications")
+        .where("messageId", "=", messageId)
+        .returning(["userId", "id"])
+        .execute();
+      announceCleared(tx, removed);
+    },
+
+    async markRead(tx, reads) {
+      for (const chunk of chunked(reads, readsPerStatement)) {
+        const seen = await tx.db
+          .updateTable("notifications")
+          .set({ readAt: core.clock.now(), mailDueAt: null })
+          .where("readAt", "is", null)
+          .where("userId", "in", [...new Set(chunk.map((read) => read.userId))])
+          .where((eb) =>
+            eb.or(
+              chunk.map(({ userId, channelId, through }) =>
+                eb.and({ userId, channelId }).and("createdAt", "<=", through),
+              ),
+            ),
+          )
+          .returning(["userId", "id"])
+          .execute();
+        announceCleared(tx, seen);
+      }
+    },
   };
 }
