@@ -1,0 +1,35 @@
+import type { SendRequest } from "@business-messaging/contract";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import type { RootState } from ".";
+import { channelLost } from "./events";
+
+export type Draft = Omit<SendRequest, "clientId" | "channelId" | "seenThrough">;
+
+const emptyDraft: Draft = { body: "" };
+
+export const draftsSlice = createSlice({
+  name: "drafts",
+  initialState: {} as Record<string, Draft>,
+  reducers: {
+    draftChanged(
+      state,
+      { payload: { channelId, ...changes } }: PayloadAction<{ channelId: string } & Partial<Draft>>,
+    ) {
+      const draft = { ...emptyDraft, ...state[channelId], ...changes };
+      if (draft.body || draft.replyToId || draft.targetRoleIds?.length) state[channelId] = draft;
+      else delete state[channelId];
+    },
+    draftCleared(state, { payload: channelId }: PayloadAction<string>) {
+      delete state[channelId];
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(channelLost, (state, { payload: channelId }) => {
+      delete state[channelId];
+    }),
+});
+
+export const { draftChanged, draftCleared } = draftsSlice.actions;
+
+export const selectDraft = (state: RootState, channelId: string): Draft =>
+  state.drafts[channelId] ?? emptyDraft;
