@@ -84,3 +84,21 @@ export interface UserCard {
   lastSeenAt: IsoTime | null;
   attempts: SignInAttempt[];
 }
+
+/** POST /admin/users/:id/code */
+export interface IssuedCode {
+  userId: string;
+  displayName: string;
+  email: string;
+  language: string;
+  code: string;
+  expiresAt: IsoTime;
+}
+
+export type AccountAction = "code_issued" | "password_set";
+
+/** GET /admin/users/:id/account */
+export interface AccountHistory extends UserCard {
+  /** What admins did to the account, newest first. */
+  adminActions: { action: AccountAction; adminName: string; at: IsoTime }[];
+}

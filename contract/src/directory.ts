@@ -1,9 +1,22 @@
 import type { IsoTime, Named } from "./common";
+import { idField, pageQuerySchema, yup } from "./fields";
+import { importErrors } from "./staff-import";
+
+export * from "./admin";
+export * from "./staff-import";
 
 export const directoryErrors = {
   email_taken: [409, "Someone already uses {{email}}."],
   last_admin: [409, "The last active admin cannot be removed."],
+  unknown_record: [400, "This does not exist in your organization."],
+  used_by_people: [409, "People still have this ({{count}}). Change them first."],
+  used_by_record: [409, "This is still used by {{name}}. Change that first."],
+  has_history: [409, "This has messages or tickets, which would be lost. Rename it or empty it instead."],
+  user_command_name_missing: [400, "Add a name or an e-mail address after /user."],
+  user_command_no_match: [404, "Nobody matches “{{query}}”."],
+  user_command_ambiguous: [409, "Several people match. Use an e-mail address: {{choices}}"],
   user_command_forbidden: [403, "Only admins can view user details."],
+  ...importErrors,
 } as const;
 
 export interface Organization {
@@ -27,6 +40,8 @@ export interface Person {
   locationId: string | null;
   language: string;
 }
+
+export const peopleQuerySchema = pageQuerySchema.shape({ q: yup.string().max(300), channelId: idField });
 
 /** GET /me, and the admin's view of anyone. */
 export interface User extends Person {

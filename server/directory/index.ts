@@ -5,6 +5,10 @@ import type { Core } from "../core";
 import type { Subject } from "../http/route";
 import type { PushGateway } from "../notifications/push-gateway";
 import type { Translations } from "../translation/translations";
+import { foundOrganization, organizationRoutes } from "./organizations";
+import { peopleRoutes, userCommand } from "./people";
+import { structureRoutes } from "./structure";
+import { userRoutes } from "./users";
 
 export interface DirectorySubject extends Subject {
   createOrganization(
@@ -13,8 +17,20 @@ export interface DirectorySubject extends Subject {
 }
 
 export function createDirectory(
-  _core: Core,
-  _uses: { auth: Auth; chat: Chat; push: PushGateway; translations: Translations },
+  core: Core,
+  { auth, chat, translations }: { auth: Auth; chat: Chat; push: PushGateway; translations: Translations },
 ): DirectorySubject {
-  return { routes: [] } as unknown as DirectorySubject;
+  chat.onCommand("user", userCommand(core));
+  return {
+    routes: [
+      ...organizationRoutes(core, auth, translations),
+      ...userRoutes(core, auth),
+      ...structureRoutes(core, translations),
+      ...peopleRoutes(core),
+    ],
+    async createOrganization(organization) {
+      const { orgId, id } = await foundOrganization(core, organization);
+      return { orgId, adminId: id };
+    },
+  };
 }

@@ -67,7 +67,7 @@ export const directory: SchemaChange = async ({ schema }) => {
     .addColumn("createdAt", "bigint", required)
     .addColumn("rosterVersion", "bigint", required)
     .addColumn("passwordHash", "text")
-    .addColumn("lockedUntil", "bigint")
+    .addColumn("lastSeenAt", "bigint")
     .addColumn("coinBalance", "bigint", defaultsTo(0))
     .execute();
   await schema.createIndex("users_changed").on("users").columns(["orgId", "rosterVersion"]).execute();

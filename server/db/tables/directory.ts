@@ -41,7 +41,7 @@ export interface DirectoryTables {
     /** The roster version at which a column above last changed. Those below are not in the roster. */
     rosterVersion: number;
     passwordHash: string | null;
-    lockedUntil: number | null;
+    lastSeenAt: number | null;
     coinBalance: Generated<number>;
   };
   roles: TranslatedNameRow & { rank: number };

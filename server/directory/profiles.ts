@@ -1,0 +1,95 @@
+import { rowsPerStatement, toFlag } from "../db/columns";
+import type { Queries } from "../db/tables";
+import { chunked } from "../platform/collections";
+import { newId } from "../platform/ids";
+import { Refusal } from "../platform/refusal";
+import type { Member, Roster } from "../roster/roster";
+import { refusingBreach } from "./references";
+
+/** What the user editor and the import write. */
+export type Profile = Omit<Member, "readsLanguage" | "active">;
+
+export function blankProfile({ organization }: Roster, now: number): Profile {
+  return {
+    id: newId(),
+    orgId: organization.id,
+    displayName: "",
+    email: "",
+    roleIds: [],
+    locationId: null,
+    departmentId: null,
+    language: organization.defaultLanguage,
+    isAdmin: false,
+    createdAt: now,
+  };
+}
+
+const editedColumns = [
+  "displayName",
+  "email",
+  "roleIds",
+  "locationId",
+  "departmentId",
+  "language",
+  "isAdmin",
+  "rosterVersion",
+] as const;
+
+/** Someone who moves away from a department stops being its agent. */
+async function dropAgentsWhoMoved(db: Queries, before: Roster, profiles: readonly Profile[]): Promise<void> {
+  const leftDepartment = new Map<string, string>();
+  for (const { id, departmentId } of profiles) {
+    const previous = before.users.get(id)?.departmentId;
+    if (previous && previous !== departmentId) leftDepartment.set(id, previous);
+  }
+  for (const { id, agentIds } of before.structure.departments.values()) {
+    const staying = agentIds.filter((agentId) => leftDepartment.get(agentId) !== id);
+    if (staying.length === agentIds.length) continue;
+    await db
+      .updateTable("departments")
+      .set({ agentIds: JSON.stringify(staying) })
+      .where("id", "=", id)
+      .execute();
+  }
+}
+
+/** Adds or updates users, inside `rosters.change`. */
+export async function saveProfiles(
+  db: Queries,
+  before: Roster,
+  rosterVersion: number,
+  profiles: readonly Profile[],
+): Promise<void> {
+  for (const chunk of chunked(profiles, rowsPerStatement)) {
+    const rows = chunk.map((profile) => ({
+      id: profile.id,
+      orgId: profile.orgId,
+      displayName: profile.displayName,
+      email: profile.email,
+      roleIds: JSON.stringify(profile.roleIds),
+      locationId: profile.locationId,
+      departmentId: profile.departmentId,
+      language: profile.language,
+      isAdmin: toFlag(profile.isAdmin),
+      createdAt: profile.createdAt,
+      rosterVersion,
+    }));
+    const email = profiles.length === 1 ? chunk[0]?.email : "one of these addresses";
+    await refusingBreach(
+      "unique",
+      () => new Refusal("email_taken", { field: "email", email }),
+      db
+        .insertInto("users")
+        .values(rows)
+        .onConflict((conflict) =>
+          conflict
+            .column("id")
+            .doUpdateSet((row) =>
+              Object.fromEntries(editedColumns.map((name) => [name, row.ref(`excluded.${name}`)])),
+            ),
+        )
+        .execute(),
+    );
+  }
+  await dropAgentsWhoMoved(db, before, profiles);
+}
