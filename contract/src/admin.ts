@@ -45,7 +45,7 @@ export const departmentSchema = yup.object({
   agentIds: idListField,
 });
 
-/** POST /admin/channels/preview → AudiencePreview */
+/** POST /admin/channels/preview → RulePreview */
 export const audienceRuleSchema = yup.object({
   audienceRoleIds: idListField,
   audienceLocationIds: idListField,
@@ -95,7 +95,7 @@ export interface AdminChannel extends Named, WithPeopleNames {
   memberCount: number;
 }
 
-export interface AudiencePreview {
+export interface RulePreview {
   memberCount: number;
   /** The first few, by name. */
   members: Person[];

@@ -7,7 +7,7 @@ import {
   roleSchema,
   type AdminChannel,
   type AdminDepartment,
-  type AudiencePreview,
+  type RulePreview,
   type AudienceRuleInput,
 } from "@business-messaging/contract";
 import type { Core } from "../core";
@@ -146,7 +146,7 @@ export function structureRoutes(core: Core, translations: Translations): Route[]
     route("POST", "/admin/channels/preview", {
       access: "admin",
       body: audienceRuleSchema,
-      async handle({ caller: { roster }, body }): Promise<AudiencePreview> {
+      async handle({ caller: { roster }, body }): Promise<RulePreview> {
         const audience = new Set(roster.audienceOf(knownRule(roster, body)));
         const where = (user: Member): boolean => audience.has(user);
         const { items } = searchByName(everyoneByName(roster), { limit: previewedMembers }, { where });
