@@ -2,10 +2,10 @@ import { keepsQuantities } from "./quantities";
 import { hasLetters, wordsOf } from "./scripts";
 
 /**
- * `stutter` (a word said twice where the source has none) is only a reason to try again: "had had" is English.
+ * `padding` (a short sentence gains a doubled word or an aside) is only a reason to try again: "had had" is English.
  * The others must never be shown.
  */
-export type Fault = "pieces" | "quantities" | "empty" | "loop" | "length" | "stutter";
+export type Fault = "pieces" | "quantities" | "empty" | "loop" | "length" | "padding";
 
 /** The most times that one phrase of up to eight words follows itself. */
 function longestRepetition(words: string[]): number {
@@ -26,6 +26,7 @@ function weightOf(words: string[]): number {
   return letters.length + 2 * (letters.match(/[\u3040-\u9fff\uac00-\ud7af]/g)?.length ?? 0);
 }
 
+const aside = / \([\p{L} ]{4,}\)/u;
 const stutteredLetters = /(\p{L}{1,6}?)\1{5,}|([^\s\d])\2{7,}/u;
 
 /** Compares a sentence with its translation, both without their stand-ins. */
@@ -41,7 +42,11 @@ export function findFault(source: string, from: string, translation: string, to:
   const [sourceWeight, weight] = [weightOf(sourceWords), weightOf(words)];
   if (weight > sourceWeight * 2.2 + 24 || weight < sourceWeight * 0.45 - 8) return "length";
   if (!keepsQuantities(source, from, translation, to)) return "quantities";
-  return repeated > allowed && words.length <= 2 * sourceWords.length + 2 && sourceWords.length <= 4
-    ? "stutter"
-    : null;
+  const gainsAside = aside.test(translation) && !source.includes("(");
+  return sourceWords.length <= 4 && (repeated > allowed || gainsAside) ? "padding" : null;
+}
+
+export function withoutPadding(translation: string, source: string): string {
+  const text = source.includes("(") ? translation : translation.replace(aside, "");
+  return text.replace(/^([\p{L} ]+)[,.!]? \1(?=[.!?]?$)/iu, "$1");
 }

@@ -23,12 +23,21 @@ const possibleBreaks = new RegExp(
   "gu",
 );
 
+const endsThought = /\S \S*(?!the|uma|una|une)[\p{L}\p{N}\ue000-\ue006]{3},? ?$/u;
+
 function endsSentence(line: string, match: RegExpExecArray, language: string): boolean {
   const { stop, closer, space, emoji } = match.groups!;
   const before = line.slice(Math.max(0, match.index - 24), match.index);
-  const after = line.slice(match.index + match[0].length, match.index + match[0].length + 3);
+  const after = line.slice(match.index + match[0].length, match.index + match[0].length + 24);
   const opensWithCapital = /^["“¿¡]?\p{Lu}/u.test(after);
-  if (emoji) return opensWithCapital || (emoji === symbol && /^[\p{Lo}\ue000]/u.test(after));
+  if (emoji === opaque) return opensWithCapital;
+  // People end a thought with an emoji, but also use one as a word ("I ❤️ it", "the 🔥 oven").
+  if (emoji)
+    return (
+      opensWithCapital ||
+      /^[\p{Lo}\ue000]/u.test(after) ||
+      (endsThought.test(before) && /^\S+ \S/.test(after))
+    );
   if (!stop) return true;
   if (!space) {
     if (closer) return false;

@@ -60,8 +60,11 @@ export class NameIndex {
       introducesPerson(language, before) ||
       (isArticle(language, before) && introducesPerson(language, words[position - 2]?.folded));
 
-    if (!isCapitalised(word))
-      return isGiven && isIntroduced && !(isEveryday && followsVerb(language, next?.folded));
+    if (!isCapitalised(word)) {
+      if (!isGiven) return false;
+      if (isIntroduced) return !(isEveryday && followsVerb(language, next?.folded));
+      return opensSentence && !isEveryday && followsSubject(language, next?.folded);
+    }
     if (opensSentence) {
       if (!isGiven) return false;
       if (!isEveryday || /^[,:]/.test(next?.gap ?? "")) return true;

@@ -12,8 +12,8 @@ const pattern = (...alternatives: string[]): RegExp => new RegExp(alternatives.j
 const quotedCode = /```[^]*?```|`[^`\n]+`/g;
 
 const addresses = pattern(
-  String.raw`(?<![\w.+-])[\w.+-]+@[\w-]+(?:\.[\w-]+)*`,
-  String.raw`(?<![\w.-])[\w-]+(?:\.[\w-]+)*\.(?:pdf|docx?|xlsx?|pptx?|csv|txt|jpe?g|png|gif|heic|mp[34]|zip|exe)\b`,
+  String.raw`(?<![\wÀ-ÿ.+-])[\wÀ-ÿ.+-]+@[\w-]+(?:\.[\w-]+)*`,
+  String.raw`(?<!${wordCharacter}|[._-])${wordCharacter}(?:${wordCharacter}|[._-]){0,120}\.(?:pdf|docx?|xlsx?|pptx?|csv|txt|jpe?g|png|gif|heic|mp[34]|zip|exe)\b`,
   String.raw`(?<!\S)(?:[A-Za-z]:|\\)\\\S*[^\s.,]`,
 );
 
@@ -46,7 +46,8 @@ const codes = pattern(
   // Telephone numbers, dates and other digit groups, whose order and punctuation matter.
   String.raw`(?<![\w+])(?:\+\d{1,3}[ -]?(?:\(\d{1,4}\)[ -]?)?|\(\d{2,4}\) ?)\d{2,}(?:[ .-]\d{2,})+(?!\w)`,
   String.raw`(?<![\w.,:/-])(?:\d+(?:\/\d+)+|\d+(?:-\d+){2,}|\d{3,5}-\d{4}(?<!\b(?:1\d|20)\d\d-\d{4})|\d+(?:\.\d+)*\.\d{1,2}\.\d+|\d+(?:\.\d+)+[-/][\d/-]*\d{2}(?![.,]\d)(?<=\d{3}-\d\d))(?![\w:])`,
-  String.raw`(?<![\w&])[#*]\d+#?(?!\w)`,
+  String.raw`(?<![\w&])[#*]\d+#?(?![\w*])`,
+  String.raw`(?<!\d ?)[¼-¾⅐-⅞]`,
   // Letters then digits (PX0099931, A4, INV-2024-7), or digits then capitals that are no unit (4B, 7XK2).
   String.raw`${wordStart}(?!(?:USD|EUR|BRL|GBP|MXN)\d)(?:[A-Z]+-)*(?:[A-Za-z]+|[A-Z]+-)\d[A-Za-z\d]*(?:[-/.][A-Za-z]*\d[A-Za-z\d]*|-[A-Z]+\b)*${wordEnd}`,
   String.raw`(?<![\p{L}\p{N}.,:])\d+(?!(?:[AP]M|[hH](?:\d\d(?:min|m)?|S|RS)?|KG|ML|MIN|ST|ND|RD|TH)\b)(?:-?[A-Z]+\b|[A-Za-z]+\d)[A-Za-z\d]*(?:-[A-Z\d]+\b)*${wordEnd}`,
@@ -145,7 +146,7 @@ export function protect(text: string, terminology: Terminology, language: string
     ...matches(text, opaque, "opaque"),
     // A term such as "Combo B12" outranks the code inside it.
     ...terms.filter((term) => !isPartOfCode(term)),
-    ...(/\d/.test(text) ? matches(text, codes, "code") : []),
+    ...(/\p{N}/u.test(text) ? matches(text, codes, "code") : []),
     ...terms,
     ...matches(text, writingOf(language).foreignRuns, "foreign"),
     // A marker that the writer typed must be a piece, even where a longer run of symbols lost to another span.

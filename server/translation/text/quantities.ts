@@ -12,7 +12,7 @@ export interface Quantity extends Span {
 const unitWords: [unit: string, words: string][] = [
   ["€", "euros?|евро"],
   ["$", "d[oó]ll?ar(?:e?s)?|bucks"],
-  ["R$", "reais|real"],
+  ["R$", "reais"],
   ["pesos", "pesos?"],
   ["%", "percent|per cent|por cento|por ciento|pour cent|prozent"],
 ];
@@ -30,13 +30,13 @@ const lookUp = <Key>(table: [Key, string][], word: string | undefined): Key | un
     ? undefined
     : table.find(([, words]) => new RegExp(`^(?:${words})$`, "iu").test(word))?.[0];
 
-const currency = String.raw`(?:(?<!\p{L})(?:R|US|U|MX|CA|C|AU|A|NZ|HK))?\p{Sc}|(?<!\p{L})(?:USD|EUR|BRL|GBP|MXN|CAD|CHF|CNY|INR)(?!\p{L})`;
+const currency = String.raw`(?<!\p{L})(?:(?:R|US|MX) ?|U|CA|C|AU|NZ|HK)\$|\p{Sc}|(?<!\p{L})(?:USD|EUR|BRL|GBP|MXN|CAD|CHF|CNY|INR)(?!\p{L})`;
 const quantityPattern = new RegExp(
   [
     String.raw`(?<hour>[01]?\d|2[0-4])(?:(?:[:h]|\.(?=\d\d ?(?:[ap]\.?m|h|uhr)))(?<minute>[0-5]\d)(?!\d)(?:min\b)?|(?= ?[ap]\.? ?m(?!\p{L})|h(?:r?s)?(?!\p{L})))` +
       String.raw`(?: ?(?<half>[ap])(?:\. ?m\.?|m)(?!\p{L})|h(?:r?s)?(?!\p{L}))?`,
     String.raw`(?<minus>(?<![^\s(:])[-−])?(?:(?<before>${currency}) ?)?` +
-      String.raw`(?<digits>\d{1,3}(?:[ \u00a0\u202f]\d{3})+(?!\d)(?:[.,]\d+)?|\d+(?:[.,]\d+)*)` +
+      String.raw`(?<digits>\d{1,3}(?:[ \u00a0\u202f]\d{3})+(?!\d)(?:[.,]\d+)?|\d+(?:[.,]\d+)*)(?<fraction> ?[¼-¾⅐-⅞])?` +
       String.raw`(?<ordinal>\.?[ºª](?![CF])|(?:st|nd|rd|th|er|ère|ème)(?!\p{L}))?` +
       String.raw`(?<scaled> (?<scale>${anyOf(scaleWords)})(?!\p{L})(?: de)?)?` +
       String.raw`(?: ?(?<after>(?:${currency})(?! ?\d)|%|[°º] ?[CF](?!\p{L}))| (?<word>${anyOf(unitWords)})(?!\p{L}))?`,
@@ -119,10 +119,13 @@ function readAmount(
   from: string,
   isSource: boolean,
 ): Pick<Quantity, "readings" | "writeIn"> {
-  const { minus, before, digits = "", scale, after, word } = match.groups!;
+  const { minus, before, digits = "", fraction = "", scale, after, word } = match.groups!;
   const plain = valueOf(digits, from);
-  const value = (minus ? "-" : "") + (scale ? Math.round(Number(plain) * lookUp(scaleWords, scale)!) : plain);
-  const sign = (before ?? after)?.toUpperCase().replace(/[°º] ?/, "°");
+  const value =
+    (minus ? "-" : "") +
+    (scale ? Math.round(Number(plain) * lookUp(scaleWords, scale)!) : plain) +
+    fraction.trim();
+  const sign = (before ?? after)?.toUpperCase().replace("º", "°").replace(" ", "");
   const spelledUnit = lookUp(unitWords, word);
 
   // A written-out currency may become its sign, but a sign stays a sign.

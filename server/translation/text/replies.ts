@@ -9,6 +9,7 @@ import pt from "@business-messaging/contract/locales/pt/replies.json";
 import ru from "@business-messaging/contract/locales/ru/replies.json";
 import vi from "@business-messaging/contract/locales/vi/replies.json";
 import zh from "@business-messaging/contract/locales/zh/replies.json";
+import { markers } from "./pieces";
 
 export type ReplyKey = keyof typeof en;
 
@@ -60,6 +61,19 @@ const variants: Record<string, Partial<Record<ReplyKey, string>>> = {
   zh: { ok: "好", yes: "是|对", gotIt: "收到" },
 };
 
+/** Any reply may be followed by a comma and a name. These need no comma: "Thanks Rosa", but not "No Rosa". */
+const greetings = new Set<ReplyKey>([
+  "thanks",
+  "hello",
+  "goodMorning",
+  "goodJob",
+  "congratulations",
+  "sorry",
+  "bye",
+  "ok",
+]);
+const addressed = new RegExp(`(?:,? [${markers.mention}${markers.person}])+(?=[.!。।]$)`);
+
 const longestReply = 48;
 const asks = (text: string): boolean => /[?？؟]/.test(text);
 
@@ -88,9 +102,12 @@ export function findReply(sentence: string, language: string): ReplyKey | undefi
 
 /** The catalogue's wording for a sentence that is one of the quick replies, ending as that sentence does. */
 export function translateReply(sentence: string, from: string, to: string): string | undefined {
-  const key = findReply(sentence, from);
-  const wording = key && catalogues.get(to)?.[key];
-  if (!wording || asks(wording)) return wording;
+  const [addressee = ""] = addressed.exec(sentence) ?? [];
+  const key = findReply(sentence.replace(addressed, ""), from);
+  const reply = key && catalogues.get(to)?.[key];
+  if (!reply || asks(reply)) return addressee ? undefined : reply;
+  if (addressee && !addressee.startsWith(",") && !greetings.has(key)) return undefined;
+  const wording = reply + addressee;
   if (/[!！]$/.test(sentence)) return `${to === "es" ? "¡" : ""}${wording}${to === "zh" ? "！" : "!"}`;
   return wording + (to === "zh" ? "。" : to === "hi" ? "।" : ".");
 }

@@ -1,6 +1,6 @@
-import { findFault, type Fault } from "./checks";
+import { findFault, withoutPadding, type Fault } from "./checks";
 import { anyMarker, type Masked } from "./pieces";
-import { hasLetters, writingOf } from "./scripts";
+import { hasLetters, wordsOf, writingOf } from "./scripts";
 import { disguiseSentence, type Disguise } from "./stand-ins";
 
 /** One direction of one engine. */
@@ -12,15 +12,29 @@ export interface Hop {
 }
 
 interface Way extends Disguise {
-  dropsFullStop: boolean;
+  framing: keyof typeof framings;
 }
 
-const firstWay: Way = { pieces: "own", hidesQuantities: false, dropsFullStop: false };
+/** Ways to present a sentence, in the order they are tried. */
+const framings = {
+  // Given a few words alone, a model makes up the rest ("It was horrible" became "It was an incredible experience").
+  // As a line of dialogue, it does not.
+  dialogue: {
+    wrap: (input: string) => `- ${input}`,
+    unwrap: (output: string) => output.replace(/^[-–—―]\s*/, ""),
+  },
+  plain: { wrap: (input: string) => input, unwrap: (output: string) => output },
+  bare: { wrap: (input: string) => input.replace(/[.。।]$/, ""), unwrap: (output: string) => output },
+};
+
+const mostWordsAsDialogue = 3;
+
 const morePrudent = { own: "common", common: "labels", labels: "brackets", brackets: undefined } as const;
 
 function nextWay(way: Way, fault: Fault): Way | undefined {
   if (fault === "quantities" && !way.hidesQuantities) return { ...way, hidesQuantities: true };
-  if (fault !== "pieces" && !way.dropsFullStop) return { ...way, dropsFullStop: true };
+  if (fault !== "pieces" && way.framing !== "bare")
+    return { ...way, framing: way.framing === "dialogue" ? "plain" : "bare" };
   const pieces = morePrudent[way.pieces];
   return pieces && { ...way, pieces };
 }
@@ -29,14 +43,20 @@ async function translateWhole(sentence: Masked, { from, to, isRough, run }: Hop)
   // A name would be transliterated into another script, and Apertium translates the ones it knows.
   const usesNames = !isRough && writingOf(from).isLatin && writingOf(to).isLatin;
   const faults = new Map<string, Fault>();
-  let stuttering: Masked | null = null;
+  let padded: Masked | null = null;
+  const isShort =
+    !isRough &&
+    !sentence.text.startsWith("-") &&
+    wordsOf(sentence.text).length + sentence.pieces.length <= mostWordsAsDialogue;
+  const firstWay: Way = { pieces: "own", hidesQuantities: false, framing: isShort ? "dialogue" : "plain" };
 
   for (let way: Way | undefined = firstWay; way;) {
     const disguised = disguiseSentence(sentence, way, from, to, usesNames);
-    const input: string = way.dropsFullStop ? disguised.input.replace(/[.。।]$/, "") : disguised.input;
+    const { wrap, unwrap } = framings[way.framing];
+    const input = wrap(disguised.input);
     let fault: Fault | null | undefined = faults.get(input);
     if (!fault) {
-      const output = (await run(input))?.replace(/[^\S\u00a0\u202f]+/g, " ").trim();
+      const output = unwrap(((await run(input)) ?? "").replace(/[^\S\u00a0\u202f]+/g, " ").trim());
       const result = output ? disguised.read(output) : undefined;
       fault = result
         ? findFault(disguised.withoutStandIns, from, result.withoutStandIns, to)
@@ -44,14 +64,12 @@ async function translateWhole(sentence: Masked, { from, to, isRough, run }: Hop)
           ? "pieces"
           : "empty";
       if (!fault) return result!.translation;
-      if (fault === "stutter") stuttering ??= result!.translation;
+      if (fault === "padding") padded ??= result!.translation;
       faults.set(input, fault);
     }
     way = nextWay(way, fault);
   }
-  return (
-    stuttering && { ...stuttering, text: stuttering.text.replace(/^([\p{L} ]+)[,.!]? \1(?=[.!?]?$)/iu, "$1") }
-  );
+  return padded && { ...padded, text: withoutPadding(padded.text, sentence.text) };
 }
 
 /** What a model drops or garbles in a long sentence, it often manages a clause at a time. */

@@ -15,7 +15,8 @@ const spellings: Record<string, string> = {
     amanha=amanhã,nao=não,ñ=não,td=tudo,mt=muito,mto=muito,pf=por favor,pfv=por favor,pfvr=por favor,obg=obrigado,
     vlw=obrigado,blz=está bem,qdo=quando,qnd=quando,cmg=comigo,ngm=ninguém,alguem=alguém,ninguem=ninguém,dps=depois,
     agr=agora,msg=mensagem,tô=estou,to=estou,tá=está,ta=está,tava=estava,estao=estão,ja=já,eh=é,oq=o que,
-    cadê=onde está,cade=onde está,pra=para,ate=até,sao=são`,
+    cadê=onde está,cade=onde está,pra=para,ate=até,sao=são,sabado=sábado,terca=terça,horario=horário,ferias=férias,reuniao=reunião,onibus=ônibus,
+    transito=trânsito,atencao=atenção,entao=então,valeu=obrigado`,
   de: `vllt=vielleicht,vlt=vielleicht,evtl=eventuell,nix=nichts`,
   ru: `спс=спасибо,пж=пожалуйста,пжл=пожалуйста,щас=сейчас,сёдня=сегодня`,
 };
@@ -29,21 +30,23 @@ const tables = new Map(
 
 const looseWord = /(?<![\p{L}\p{N}'’./-])\p{L}\p{Ll}*(?![\p{L}\p{N}/-]|\.\p{L})/gu;
 
+/** "na segunda" is Monday, though a model reads "in the second". */
+const portugueseWeekday =
+  /(?<=(?:^| )(?:na|até|de|para|nesta|nessa|próxima|toda) )(?:segunda|terça|quarta|quinta|sexta)(?=$|[,;]| (?:às?|de|e|ou) )/giu;
+
+/** "obrigadooooo" and "gooood". German is left its triple letters, and Roman numerals theirs. */
+function shortenDrawls(sentence: string, language: string): string {
+  const drawl = language === "de" ? /(\p{Ll})\1{3,}(?=(\p{L})?)/gu : /([^\P{Ll}iwx])\1{2,}(?=(\p{L})?)/gu;
+  return sentence.replace(drawl, (_run, letter: string, next: string | undefined) =>
+    language === "en" && next && "oel".includes(letter) ? letter + letter : letter,
+  );
+}
+
 export function spellOut(sentence: string, language: string): string {
   const table = tables.get(language);
-  return (
-    sentence
-      // "obrigadooooo". No language but German triples a letter.
-      .replace(
-        language === "de" ? /(\p{Ll})\1{3,}/gu : /([^\P{Ll}iwx])\1{2,}/gu,
-        (run, letter: string, offset: number, whole: string) =>
-          language === "en" && "oel".includes(letter) && /^\p{L}/u.test(whole.slice(offset + run.length))
-            ? letter + letter
-            : letter,
-      )
-      .replace(
-        looseWord,
-        (word, offset: number) => table?.get(offset === 0 ? word.toLowerCase() : word) ?? word,
-      )
+  const spelled = shortenDrawls(sentence, language).replace(
+    looseWord,
+    (word, offset: number) => table?.get(offset === 0 ? word.toLowerCase() : word) ?? word,
   );
+  return language === "pt" ? spelled.replace(portugueseWeekday, "$&-feira") : spelled;
 }

@@ -172,7 +172,7 @@ export function createTextTranslator(options: TextTranslatorOptions): Translator
         const released = releaseTerms(part, from, [to, ...steps.map((step) => step.to)]);
         const tidied = tidy(released.text, from);
         const reply = usesQuickReplies ? translateReply(tidied.text, from, to) : undefined;
-        if (reply) return tidied.restyle(reply, to);
+        if (reply) return writeSentence({ text: reply, pieces: released.pieces }, tidied, to);
 
         let sentence: Masked = { text: tidied.text, pieces: released.pieces };
         if (steps.length === 0 && /\p{L}/u.test(sentence.text)) throw new Untranslatable("no_model");

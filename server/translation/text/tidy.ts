@@ -2,7 +2,7 @@ import { foldWord } from "./phrase-index";
 import { anyMarker } from "./pieces";
 import { capitalise, writingOf } from "./scripts";
 import { spellOut } from "./shorthand";
-import { isStressedWord } from "./word-lists";
+import { isProperWord, isStressedWord } from "./word-lists";
 
 /** A sentence as a model likes it, and the way to give its translation the writer's style back. */
 export interface Tidied {
@@ -45,11 +45,19 @@ function calm(sentence: string, language: string, lowered: Set<string>): string 
   });
 }
 
+function restoreCapitals(sentence: string, language: string): string {
+  return sentence.replace(/(?<!\p{L})\p{Ll}{3,}/gu, (word) =>
+    isProperWord(language, foldWord(word)) ? capitalise(word) : word,
+  );
+}
+
 function lowerFirst(translation: string, language: string): string {
   // German nouns keep their capital, and so do "I" and names such as "McCoy".
   if (language === "de") return translation;
   return translation.replace(firstLetter, (whole, opener: string, word: string) =>
-    /^.+\p{Lu}/u.test(word) || (language === "en" && /^I(?:$|['’])/.test(word))
+    /^.+\p{Lu}/u.test(word) ||
+    isProperWord(language, foldWord(word)) ||
+    (language === "en" && /^I(?:$|['’])/.test(word))
       ? whole
       : opener + word.toLowerCase(),
   );
@@ -72,7 +80,7 @@ export function tidy(sentence: string, language: string): Tidied {
   const calmed = isShouted
     ? body.replace(/\p{L}+(?![\p{L}$])/gu, (word) => word.toLowerCase())
     : calm(body, language, lowered);
-  const spelled = spellOut(calmed, language);
+  const spelled = restoreCapitals(spellOut(calmed, language), language);
   const startsLower = /^[¿¡"“«'(]*\p{Ll}/u.test(body);
 
   let stop = typedEnding.trim();

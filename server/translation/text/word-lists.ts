@@ -80,3 +80,23 @@ export const isAbbreviation = wordList({
   de: "hr fr dr prof nr str ca bzw ggf evtl inkl tel vgl",
   ru: "ул им тел стр напр",
 });
+
+const commonGivenNames = new Set(
+  `james john robert michael william david richard joseph thomas tom charles chris daniel matthew anthony paul steven
+  steve andrew kevin brian george edward jason ryan jacob eric peter mike jim bob joe sam tim ken alex henry
+  mary patricia jennifer elizabeth barbara susan jessica sarah karen nancy lisa betty sandra ashley emily michelle
+  amanda laura amy anna emma jane alice kate lucy helen julia
+  maria ana jose joao juan carlos luis pedro paulo pablo antonio francisco miguel jorge lucas gabriel rafael diego
+  fernando ricardo roberto bruno felipe manuel marcos carmen sofia isabel teresa juliana fernanda camila mariana marta
+  jean marie michel sophie hans klaus mohammed ahmed omar fatima`.split(/\s+/),
+);
+
+const isEnglishProperWord = wordList({
+  en: `monday tuesday wednesday thursday friday saturday sunday january february april june july september october
+    november december christmas easter english spanish french portuguese german chinese vietnamese arabic russian
+    japanese italian american mexican`,
+});
+
+/** Words that keep a capital in careful writing. A model takes "tom" for a noun, and "Tom" for a person. */
+export const isProperWord: WordList = (language, word = "") =>
+  isEnglishProperWord(language, word) || (commonGivenNames.has(word) && !isEverydayWord(language, word));
