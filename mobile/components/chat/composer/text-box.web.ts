@@ -1,0 +1,8 @@
+export function fitHeight(input: HTMLTextAreaElement): void {
+  input.style.height = "auto";
+  input.style.height = `${input.scrollHeight}px`;
+}
+
+export function placeCaret(input: HTMLTextAreaElement, caret: number): void {
+  input.setSelectionRange(caret, caret);
+}

@@ -1,0 +1,3 @@
+export type { ComposerOptions } from "./composer/Composer";
+export { Conversation } from "./Conversation";
+export { TranslatedText } from "./message/TranslatedText";

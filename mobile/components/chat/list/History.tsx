@@ -1,0 +1,134 @@
+import type { Message } from "@business-messaging/contract";
+import { useCallback, useMemo, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { ActivityIndicator } from "react-native-paper";
+import { Button, EmptyState, ErrorState, IconButton, LoadingState } from "@/components/ui";
+import { makeStyles, radius, space } from "@/core/theme";
+import type { ConversationPlace } from "@/hooks/useConversationPlace";
+import { markRead } from "@/store/channels";
+import { loadLatest, loadNewer, loadOlder } from "@/store/history";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectHistory } from "@/store/messages";
+import { selectOutbox } from "@/store/outbox";
+import { selectCommandResults } from "@/store/rows";
+import { Announcer } from "./Announcer";
+import { MessageList } from "./MessageList";
+
+interface HistoryProps {
+  channelId: string;
+  messages: readonly Message[];
+  unreadCount: number;
+  firstUnreadId?: string;
+  isWatching: boolean;
+  place: ConversationPlace;
+  header?: ReactElement;
+}
+
+/** The messages of a conversation, with paging at both ends and the states in which there are none. */
+export function History({
+  channelId,
+  messages,
+  unreadCount,
+  firstUnreadId,
+  isWatching,
+  place,
+  header,
+}: HistoryProps): ReactNode {
+  const { t } = useTranslation("chat");
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { loaded, hasOlder, hasNewer, loading, failure } = useAppSelector((state) =>
+    selectHistory(state, channelId),
+  );
+  const outbox = useAppSelector((state) => selectOutbox(state, channelId));
+  const results = useAppSelector((state) => selectCommandResults(state, channelId));
+  const items = useMemo(
+    () => (hasNewer ? messages : [...messages, ...results, ...outbox]),
+    [hasNewer, messages, results, outbox],
+  );
+  const markSeen = useCallback(
+    (message: Message) => void (isWatching && dispatch(markRead(message))),
+    [dispatch, isWatching],
+  );
+  const hasFailed = Boolean(failure) && !loading;
+
+  if (items.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={styles.grow} keyboardShouldPersistTaps="handled">
+        {header}
+        {loaded ? (
+          !header && (
+            <EmptyState
+              icon="chatbubble-ellipses-outline"
+              title={t("conversation.empty")}
+              hint={t("conversation.emptyHint")}
+            />
+          )
+        ) : hasFailed ? (
+          <ErrorState error={failure} onRetry={() => dispatch(loadLatest(channelId))} />
+        ) : (
+          <LoadingState />
+        )}
+      </ScrollView>
+    );
+  }
+
+  const older = () => void dispatch(loadOlder(channelId));
+  const newer = () => void dispatch(loadNewer(channelId));
+  const pageEdge = (label: string, load: () => void) => (
+    <View style={styles.edge}>
+      {hasFailed ? (
+        <Button compact variant="text" icon="refresh" label={label} onPress={load} />
+      ) : (
+        <ActivityIndicator size={20} animating={Boolean(loading)} aria-label={label} />
+      )}
+    </View>
+  );
+
+  return (
+    <View style={styles.fill}>
+      <MessageList
+        key={place.visit}
+        items={items}
+        startId={place.startId}
+        firstUnreadId={firstUnreadId}
+        highlightedId={place.highlightedId}
+        followsEnd={!hasNewer}
+        // The start keeps its height once the last page is in, so that the list does not shift.
+        header={
+          hasOlder ? pageEdge(t("conversation.loadOlder"), older) : (header ?? <View style={styles.edge} />)
+        }
+        footer={<>{hasNewer && pageEdge(t("conversation.loadNewer"), newer)}</>}
+        onStartReached={older}
+        onEndReached={newer}
+        onAtEndChange={place.setAtEnd}
+        onSeen={markSeen}
+      />
+      {!place.isAtEnd && (
+        <IconButton
+          icon="arrow-down"
+          variant="secondary"
+          label={t("conversation.jumpToLatest")}
+          count={unreadCount}
+          onPress={place.jumpToLatest}
+          style={styles.jump}
+        />
+      )}
+      {isWatching && <Announcer newest={messages.at(-1)} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  edge: { minHeight: 44, alignItems: "center", justifyContent: "center" },
+  jump: {
+    position: "absolute",
+    end: space.lg,
+    bottom: space.md,
+    borderRadius: radius.round,
+    boxShadow: `0 2px 12px ${colors.pressed}`,
+  },
+}));

@@ -1,0 +1,102 @@
+import type { Message } from "@business-messaging/contract";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useCallback, useRef, type ReactElement, type ReactNode } from "react";
+import { Platform, StyleSheet } from "react-native";
+import { space } from "@/core/theme";
+import { useListEnd } from "@/hooks/useListEnd";
+import { useMe } from "@/hooks/useMe";
+import { useSettledCall } from "@/hooks/useSettledCall";
+import { ItemRow } from "./ItemRow";
+import { isMessage, keyOf, placementOf, type Item } from "./items";
+
+interface MessageListProps {
+  items: readonly Item[];
+  /** The message to open at, instead of the end. It is read once: give the list a new key to move. */
+  startId?: string;
+  firstUnreadId?: string;
+  highlightedId?: string;
+  header: ReactElement;
+  footer: ReactElement;
+  /** False in an excerpt of older history, whose end is not the newest message. */
+  followsEnd: boolean;
+  onStartReached: () => void;
+  onEndReached: () => void;
+  onAtEndChange: (isAtEnd: boolean) => void;
+  /** The newest message that has stayed on screen for a moment. */
+  onSeen: (message: Message) => void;
+}
+
+const fromBottom = { startRenderingFromBottom: true };
+const seenAfterMs = 250;
+/** This much of a row must show, which is enough for its first line. */
+const seenHeight = 40;
+
+export function MessageList(props: MessageListProps): ReactNode {
+  const { items, startId, firstUnreadId, highlightedId, followsEnd, onAtEndChange, onSeen } = props;
+  const myId = useMe().id;
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const end = useListEnd(listRef, { startsAtEnd: !startId, followsEnd, onAtEndChange });
+  const keyExtractor = useCallback((item: Item) => keyOf(item, myId), [myId]);
+  const startIndex = startId ? items.findIndex((item) => isMessage(item) && item.id === startId) : -1;
+
+  const reportSeen = useSettledCall(
+    () => {
+      const list = listRef.current;
+      if (!list) return;
+      const bottom =
+        list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset() + list.getWindowSize().height;
+      for (let index = list.computeVisibleIndices().endIndex; index >= 0; index--) {
+        const item = items[index];
+        const row = list.getLayout(index);
+        if (item && row && isMessage(item) && row.y + Math.min(row.height, seenHeight) <= bottom)
+          return onSeen(item);
+      }
+    },
+    seenAfterMs,
+    onSeen,
+  );
+
+  function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
+    const id = isMessage(item) ? item.id : null;
+    return (
+      <ItemRow
+        item={item}
+        {...placementOf(item, items[index - 1], myId)}
+        isFirstUnread={id === firstUnreadId}
+        isHighlighted={id === highlightedId}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="message-list"
+      data={items}
+      keyExtractor={keyExtractor}
+      renderItem={renderItem}
+      initialScrollIndex={startIndex >= 0 ? startIndex : undefined}
+      maintainVisibleContentPosition={fromBottom}
+      ListHeaderComponent={props.header}
+      ListFooterComponent={props.footer}
+      ListFooterComponentStyle={styles.footer}
+      keyboardShouldPersistTaps="handled"
+      // A browser would take any scroll for a drag, the list's own too, and leave the composer.
+      keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
+      onStartReached={props.onStartReached}
+      onStartReachedThreshold={0.5}
+      onEndReached={props.onEndReached}
+      onContentSizeChange={end.keep}
+      onCommitLayoutEffect={() => {
+        end.afterLayout();
+        reportSeen();
+      }}
+      onScroll={(event) => {
+        end.track(event.nativeEvent);
+        reportSeen();
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ footer: { minHeight: space.md } });

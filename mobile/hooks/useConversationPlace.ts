@@ -1,0 +1,75 @@
+import { useCallback, useEffect, useRef, useState } from "react";
+import { toast } from "@/components/ui";
+import { i18n } from "@/core/i18n";
+import { revealMessage } from "@/store/history";
+import { useAppDispatch } from "@/store/hooks";
+import { excerptClosed } from "@/store/messages";
+
+export interface ConversationPlace {
+  /** Rises with each jump. The list opens afresh at `startId`, or else at its end. */
+  visit: number;
+  startId?: string;
+  highlightedId?: string;
+  isAtEnd: boolean;
+  setAtEnd: (isAtEnd: boolean) => void;
+  jumpTo: (messageId: string) => void;
+  jumpToLatest: () => void;
+}
+
+const highlightMs = 2500;
+
+/** Where the reader is in a conversation: at a message that they asked for, at the first unread one, or at the end. */
+export function useConversationPlace(
+  channelId: string,
+  askedId?: string,
+  firstUnreadId?: string,
+): ConversationPlace {
+  const dispatch = useAppDispatch();
+  const [start, setStart] = useState<{ visit: number; startId?: string }>({ visit: 0 });
+  const [highlightedId, setHighlightedId] = useState<string>();
+  const [isAtEnd, setAtEnd] = useState(true);
+  const [knownUnreadId, setKnownUnreadId] = useState<string>();
+  const isAtEndNow = useRef(isAtEnd);
+
+  if (firstUnreadId !== knownUnreadId) {
+    setKnownUnreadId(firstUnreadId);
+    // The line also moves up when an older page turns out to begin with unread messages.
+    const isFollowing = isAtEnd || (knownUnreadId !== undefined && start.startId === knownUnreadId);
+    if (firstUnreadId && isFollowing && !(askedId && start.visit === 0))
+      setStart({ visit: start.visit + 1, startId: firstUnreadId });
+  }
+
+  useEffect(() => {
+    isAtEndNow.current = isAtEnd;
+  }, [isAtEnd]);
+
+  const jumpTo = useCallback(
+    (messageId: string) => {
+      void dispatch(revealMessage(channelId, messageId)).then((isThere) => {
+        if (!isThere) return toast(i18n.t("chat:conversation.messageNotFound"), { isError: true });
+        setStart(({ visit }) => ({ visit: visit + 1, startId: messageId }));
+        setHighlightedId(messageId);
+      });
+    },
+    [dispatch, channelId],
+  );
+
+  const jumpToLatest = useCallback(() => {
+    if (isAtEndNow.current) return;
+    dispatch(excerptClosed(channelId));
+    setStart(({ visit }) => ({ visit: visit + 1 }));
+    setAtEnd(true);
+  }, [dispatch, channelId]);
+
+  useEffect(() => {
+    if (askedId) jumpTo(askedId);
+  }, [askedId, jumpTo]);
+
+  useEffect(() => {
+    if (!highlightedId) return;
+    const timer = setTimeout(() => setHighlightedId(undefined), highlightMs);
+    return () => clearTimeout(timer);
+  }, [highlightedId]);
+
+  return { ...start, highlightedId, isAtEnd, setAtEnd, jumpTo, jumpToLatest };
+}

@@ -1,0 +1,60 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { useRef, type RefObject } from "react";
+import type { NativeScrollEvent } from "react-native";
+
+interface ListEndOptions {
+  startsAtEnd: boolean;
+  followsEnd: boolean;
+  onAtEndChange: (isAtEnd: boolean) => void;
+}
+
+interface ListEnd {
+  /** For `onScroll`. */
+  track: (scroll: NativeScrollEvent) => void;
+  /** For `onCommitLayoutEffect`. */
+  afterLayout: () => void;
+  /** For `onContentSizeChange`. */
+  keep: () => void;
+}
+
+const slack = 4;
+
+/**
+ * Holds a list at its end while rows arrive or grow and while the keyboard opens, until the reader scrolls up.
+ * FlashList's own option goes by the distance to the end, so it lets go when a row grows by more than that.
+ */
+export function useListEnd<Item>(
+  listRef: RefObject<FlashListRef<Item> | null>,
+  options: ListEndOptions,
+): ListEnd {
+  const state = useRef({ isAtEnd: options.startsAtEnd, offset: 0, travel: NaN });
+
+  function setAtEnd(isAtEnd: boolean): void {
+    state.current.isAtEnd = isAtEnd;
+    options.onAtEndChange(isAtEnd);
+  }
+
+  function keep(): void {
+    if (state.current.isAtEnd && options.followsEnd)
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
+  function track({ contentOffset: { y }, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    if (contentSize.height - layoutMeasurement.height - y <= slack) setAtEnd(options.followsEnd);
+    else if (y < state.current.offset || !state.current.isAtEnd) setAtEnd(false);
+    state.current.offset = y;
+  }
+
+  function afterLayout(): void {
+    const list = listRef.current;
+    if (!list?.props.data?.length) return;
+    const travel =
+      list.getFirstItemOffset() + list.getChildContainerDimensions().height - list.getWindowSize().height;
+    // A list that fits never scrolls, so nothing else would say that it is at its end.
+    if (travel <= 0) setAtEnd(options.followsEnd);
+    if (travel !== state.current.travel) keep();
+    state.current.travel = travel;
+  }
+
+  return { track, afterLayout, keep };
+}
