@@ -6,7 +6,7 @@ const config = getDefaultConfig(__dirname);
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(
     context,
-    name === "@expo/vector-icons/MaterialCommunityIcons" ? "@expo/vector-icons/Ionicons" : name,
+    name.endsWith("vector-icons/MaterialCommunityIcons") ? "@expo/vector-icons/Ionicons" : name,
     platform,
   );
 

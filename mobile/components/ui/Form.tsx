@@ -18,6 +18,7 @@ import { Button, type ButtonProps } from "./Button";
 import { confirmDiscard } from "./overlay-state";
 import { UnsavedSheetContext } from "./Sheet";
 import { Notice } from "./States";
+import { Text } from "./Text";
 
 interface FormProps<Values extends FormikValues, Valid> {
   /** From the contract, so that the form refuses just what the server would. */
@@ -109,11 +110,17 @@ function ScreenGuard({ isUnsaved }: { isUnsaved: boolean }): ReactNode {
 
 /** The form's main button, under the reason why the last attempt failed. */
 export function SubmitButton(props: Omit<ButtonProps, "onPress" | "loading">): ReactNode {
-  const { submitForm, isSubmitting, status } = useFormikContext();
+  const { submitForm, isSubmitting, isValid, submitCount, status } = useFormikContext();
   const failure = status as Failure | undefined;
-  useTranslation();
+  const { t } = useTranslation();
   return (
     <>
+      {/* The field at fault may be scrolled out of view. */}
+      {submitCount > 0 && !isValid && (
+        <Text variant="caption" color="danger" align="center">
+          {t("checkFields")}
+        </Text>
+      )}
       {failure && <Notice tone="red" text={errorText(failure)} />}
       <Button {...props} loading={isSubmitting} onPress={submitForm} />
     </>

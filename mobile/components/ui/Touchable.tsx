@@ -28,8 +28,8 @@ export function Touchable({
       borderless
       role={role}
       rippleColor={colors.pressed}
-      onPress={onPress && (() => onPress())}
-      onLongPress={onLongPress && (() => onLongPress())}
+      onPress={onPress && (() => void onPress())}
+      onLongPress={onLongPress && (() => void onLongPress())}
       {...props}
     >
       <>{children}</>

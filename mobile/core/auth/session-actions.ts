@@ -15,13 +15,18 @@ import {
 } from "@/store/session";
 import { writeToken } from "./token-storage";
 
+let refreshCount = 0;
+
 /** Fetches the member's own record and the organization's structure. Offline, the cached ones stay. */
 export function refreshAccount(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { token } = apiSettings();
+    const refresh = ++refreshCount;
     const answers = await Promise.all([fetchMe(), fetchDirectory()]).catch(() => null);
-    if (!answers || token !== apiSettings().token) return;
+    if (!answers || token !== apiSettings().token || refresh !== refreshCount) return;
     const [user, directory] = answers;
+    // Two browser tabs can leave one member's token beside another's cached record.
+    if (user.id !== getState().session.user?.id) return dispatch(endSession());
     const languageChanged = user.language !== getState().session.user?.language;
     dispatch(userUpdated(user));
     dispatch(directoryLoaded(directory));
