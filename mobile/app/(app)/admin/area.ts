@@ -1,5 +1,6 @@
-import { LoadingState } from "@/components/ui";
 import type { Area } from "@/core/navigation";
+import { AdminScreen } from "./AdminScreen";
+import { adminPages } from "./pages";
 
 declare module "@/core/navigation/routes" {
   interface Routes {
@@ -10,7 +11,5 @@ declare module "@/core/navigation/routes" {
 export const adminArea: Area = {
   tab: "Admin",
   isFor: (user) => user.isAdmin,
-  screens: {
-    Admin: { component: LoadingState, path: "admin" },
-  },
+  screens: { Admin: { component: AdminScreen, path: "admin" }, ...adminPages },
 };

@@ -1,0 +1,3 @@
+import type { AdminPages } from "@/core/admin/admin-page";
+
+export const ticketPages: AdminPages = {};

@@ -1,0 +1,50 @@
+import type { WithPeopleNames } from "@business-messaging/contract";
+import type { Option } from "@/components/ui";
+import { languageName, languageOptions } from "@/core/i18n";
+import { searchPeople } from "@/services/directory";
+
+interface NamedRecord {
+  id: string;
+  name: string;
+}
+
+/** Admins see names as they were typed, not their translations, since those are what they edit and import. */
+export function optionsOf(records: readonly NamedRecord[] = []): Option[] {
+  return records
+    .map(({ id, name }) => ({ value: id, label: name }))
+    .sort((one, other) => one.label.localeCompare(other.label));
+}
+
+export function namesIn(
+  records: readonly NamedRecord[] | undefined,
+  ids: readonly (string | null)[],
+): string[] {
+  return ids.flatMap((id) => records?.find((record) => record.id === id)?.name ?? []);
+}
+
+/** For a picker of people: those that a record already lists, and a search for the rest. */
+export function peopleSource(
+  record: WithPeopleNames | null,
+  locations: readonly NamedRecord[] | undefined,
+): { options: Option[]; search: (text: string) => Promise<Option[]> } {
+  return {
+    options: Object.entries(record?.peopleNames ?? {}).map(([value, label]) => ({
+      value,
+      label,
+      avatar: true,
+    })),
+    search: async (q) =>
+      (await searchPeople({ q })).map(({ id, displayName, locationId }) => ({
+        value: id,
+        label: displayName,
+        description: namesIn(locations, [locationId])[0],
+        avatar: true,
+      })),
+  };
+}
+
+/** A stored tag may be a regional one, such as pt-BR, that the picker does not otherwise offer. */
+export function languageOptionsWith(tag: string): Option[] {
+  if (languageOptions.some(({ value }) => value === tag)) return languageOptions;
+  return [{ value: tag, label: `${languageName(tag)} (${tag})` }, ...languageOptions];
+}
