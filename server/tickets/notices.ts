@@ -1,23 +1,21 @@
 import type {
-  AppNotification,
-  NotificationKind,
   TicketHappening,
   TicketLineCode,
   TicketStatus,
 } from "@business-messaging/contract";
 import type { SystemLineDraft } from "../chat/chat";
 import type { TicketState } from "../db/tables/tickets";
-import type { Push } from "../notifications/push-gateway";
+import type { Push, PushPayload } from "../notifications/push-gateway";
 import type { Member } from "../roster/roster";
 import type { Moment, Revision } from "./revision";
-import { adminsOf, responsibleFor } from "./staffing";
+import { adminsOf, nameOf, responsibleFor } from "./staffing";
 
 /** Nobody is told of what they did themselves. */
 export function pushAbout(
   { id, orgId, channelId, number }: TicketState,
   { actorId }: Moment,
   to: readonly Member[],
-  notice: { kind: NotificationKind; messageId?: string; values?: AppNotification["values"] },
+  notice: Pick<PushPayload, "kind" | "messageId" | "values" | "at">,
 ): Push[] {
   const userIds = to.map((user) => user.id).filter((userId) => userId !== actorId);
   const values = { number, ...notice.values };
@@ -26,17 +24,18 @@ export function pushAbout(
 }
 
 /** Who is told of a change. */
-export function pushesFor({ after: ticket, moment, happenings, replyId }: Revision): Push[] {
+export function pushesFor({ after: ticket, moment, happenings, reply }: Revision): Push[] {
   const { roster, actorId } = moment;
   const requester = roster.activeAmong([ticket.requesterId]);
   const responsible = responsibleFor(roster, ticket);
   const tell = pushAbout.bind(null, ticket, moment);
 
   // A reply's own notification stands for the change of status that it made.
-  if (replyId)
+  if (reply)
     return tell(actorId === ticket.requesterId ? responsible : requester, {
       kind: "ticket.reply",
-      messageId: replyId,
+      messageId: reply.id,
+      at: reply.createdAt,
     });
 
   const escalatedTo = happenings.some(({ kind }) => kind === "escalated") ? adminsOf(roster, ticket) : [];
@@ -79,20 +78,19 @@ const statusLines: Partial<Record<TicketStatus, TicketLineCode>> = {
 };
 
 /** What the thread says of a change. Reminders stay out of it, so that they never make it unread. */
-export function linesFor({ after: ticket, moment, happenings, replyId }: Revision): SystemLineDraft[] {
+export function linesFor({ after: ticket, moment, happenings, reply }: Revision): SystemLineDraft[] {
   const { roster, actorId } = moment;
-  const nameOf = (userId: string | null): string => (userId && roster.users.get(userId)?.displayName) || "";
   const wasAssigned = happenings.some(({ kind }) => kind === "assigned");
   const codeOf = (happening: TicketHappening): TicketLineCode | undefined => {
     if (happening.kind === "moved") return "ticket_moved";
     if (happening.kind === "assigned" && happening.assigneeId) return "ticket_assigned";
-    if (happening.kind !== "status" || replyId) return undefined;
+    if (happening.kind !== "status" || reply) return undefined;
     return happening.status === "in_progress" && wasAssigned ? undefined : statusLines[happening.status];
   };
   return happenings.flatMap((happening) => {
     const code = codeOf(happening);
     if (!code) return [];
-    const values = { name: nameOf(actorId), assignee: nameOf(ticket.assigneeId) };
+    const values = { name: nameOf(roster, actorId) ?? "", assignee: nameOf(roster, ticket.assigneeId) ?? "" };
     return [{ orgId: ticket.orgId, channelId: ticket.channelId, actorId, line: { code, values } }];
   });
 }

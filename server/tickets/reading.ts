@@ -16,7 +16,7 @@ import { found } from "../platform/refusal";
 import type { Roster } from "../roster/roster";
 import type { SourceText } from "../translation/translations";
 import type { Desk } from "./desk";
-import { isInAdminQueue, mayWork } from "./staffing";
+import { isInAdminQueue, mayWork, nameOf } from "./staffing";
 
 export function subjectText({ id, orgId, subject, subjectLang, channelId }: TicketRow): SourceText {
   return { kind: "ticket", textId: id, orgId, body: subject, sourceLang: subjectLang, lane: channelId };
@@ -33,8 +33,8 @@ export async function findTicket(db: Queries, { user, roster }: Caller, id: stri
   return found(row && (row.requesterId === user.id || mayWork(roster, row, user.id)) ? row : null);
 }
 
-function nameOf(roster: Roster, userId: string | null): string | null {
-  return (userId && roster.users.get(userId)?.displayName) || null;
+export async function ticketIdOfThread(db: Queries, channelId: string): Promise<string> {
+  return found(await db.selectFrom("tickets").select("id").where("channelId", "=", channelId).executeTakeFirst()).id;
 }
 
 /** Tickets as any reader of one language gets them. */

@@ -9,6 +9,7 @@ import {
   type TicketMove,
   type TicketStatus,
 } from "@business-messaging/contract";
+import type { Posted } from "../chat/chat";
 import { toFlag } from "../db/columns";
 import type { TicketState } from "../db/tables/tickets";
 import { day } from "../platform/clock";
@@ -23,6 +24,8 @@ export interface Moment {
   actorId: string | null;
 }
 
+export type Reply = Pick<Posted, "id" | "createdAt">;
+
 export function refuseUnlessTakingTickets(roster: Roster, departmentId: string): void {
   const department = roster.structure.departments.get(departmentId);
   if (!department) throw new Refusal("not_found", { field: "departmentId" });
@@ -33,7 +36,7 @@ export function refuseUnlessTakingTickets(roster: Roster, departmentId: string):
 export class Revision {
   readonly happenings: TicketHappening[] = [];
   /** The message that this change came with, if any. */
-  replyId: string | null = null;
+  reply: Reply | null = null;
   private readonly draft: TicketState;
 
   constructor(
@@ -48,18 +51,18 @@ export class Revision {
   }
 
   /** Restarts the activity clock only. The other runs from the oldest unanswered message, so asking again postpones nothing. */
-  requesterReplies(messageId: string): this {
+  requesterReplies(reply: Reply): this {
     const { draft } = this;
     this.move("requester_reply");
-    this.replyId = messageId;
+    this.reply = reply;
     draft.activityAt = this.moment.now;
     if (draft.unansweredSince === null) draft.dueFrom = draft.unansweredSince = this.moment.now;
     return this;
   }
 
-  agentReplies(messageId: string, asksForAnswer: boolean): this {
+  agentReplies(reply: Reply, asksForAnswer: boolean): this {
     this.move(asksForAnswer ? "ask" : "agent_reply");
-    this.replyId = messageId;
+    this.reply = reply;
     this.draft.unansweredSince = null;
     return this.agentActed();
   }

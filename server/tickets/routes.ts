@@ -14,7 +14,7 @@ import type { Desk } from "./desk";
 import { readOverview } from "./overview";
 import { countTickets, listTickets } from "./queue";
 import type { Raising } from "./raising";
-import { findTicket, presentOne, readTimeline } from "./reading";
+import { findTicket, presentOne, readTimeline, ticketIdOfThread } from "./reading";
 import { mayWork, workersOf } from "./staffing";
 import { addNote, changeTicket, listNotes } from "./working";
 
@@ -37,6 +37,11 @@ export function ticketRoutes(desk: Desk, raising: Raising): Route[] {
     route("GET", "/tickets/:id", {
       access: "member",
       handle: async ({ caller, params }) => presentOne(desk, caller, await findTicket(db, caller, params.id)),
+    }),
+    route("GET", "/channels/:id/ticket", {
+      access: "member",
+      handle: async ({ caller, params }) =>
+        presentOne(desk, caller, await findTicket(db, caller, await ticketIdOfThread(db, params.id))),
     }),
     route("PATCH", "/tickets/:id", {
       access: "member",

@@ -46,3 +46,8 @@ export function departmentsOf(roster: Roster, user: Member): string[] {
     .filter(({ agentIds }) => agentIds.includes(user.id))
     .map(({ id }) => id);
 }
+
+export function nameOf(roster: Roster, userId: string | null): string | null {
+  return (userId && roster.users.get(userId)?.displayName) || null;
+}
+

@@ -14,7 +14,7 @@ import { newId } from "../platform/ids";
 import { found, Refusal } from "../platform/refusal";
 import { saveRevisions, takeTurn, type Desk } from "./desk";
 import { pushAbout } from "./notices";
-import { findTicket } from "./reading";
+import { findTicket, ticketIdOfThread } from "./reading";
 import { Revision } from "./revision";
 import { mayWork } from "./staffing";
 
@@ -55,11 +55,11 @@ async function recordMessage(
     // The requester sees the ticket's status and times, so a note must leave them all as they are.
     const assignee = moment.roster.activeAmong(ticket.assigneeId ? [ticket.assigneeId] : []);
     const colleagues = assignee.filter(({ id }) => id !== ticket.requesterId);
-    const notice = { kind: "ticket.reply", messageId: message.id, values: { internal: 1 } } as const;
+    const notice = { kind: "ticket.reply", messageId: message.id, at: message.createdAt, values: { internal: 1 } } as const;
     return desk.push.send(tx, pushAbout(ticket, moment, colleagues, notice));
   }
-  if (message.senderId === ticket.requesterId) revision.requesterReplies(message.id);
-  else revision.agentReplies(message.id, asksForAnswer);
+  if (message.senderId === ticket.requesterId) revision.requesterReplies(message);
+  else revision.agentReplies(message, asksForAnswer);
   await saveRevisions(desk, tx, [revision]);
 }
 
@@ -70,12 +70,8 @@ export async function followThreadReply(
   sender: Caller,
   reply: Posted,
 ): Promise<void> {
-  const ticket = await tx.db
-    .selectFrom("tickets")
-    .select("id")
-    .where("channelId", "=", reply.channelId)
-    .executeTakeFirst();
-  await recordMessage(desk, tx, await revise(desk, tx, sender, found(ticket).id), reply);
+  const ticketId = await ticketIdOfThread(tx.db, reply.channelId);
+  await recordMessage(desk, tx, await revise(desk, tx, sender, ticketId), reply);
 }
 
 function toNote(ticketId: string, message: Message): TicketNote {
