@@ -92,7 +92,10 @@ export function subjectFrom(text: string): string {
 export const ticketFormSchema = yup.object({
   departmentId: idField.required(),
   subject: yup.string().trim().required().min(ticketLimits.shortestSubject).max(ticketLimits.longestSubject),
-  description: messageBodyField.required(),
+  // A multipart form sends each line break as CR LF.
+  description: messageBodyField
+    .transform((text: unknown) => (typeof text === "string" ? text.replace(/\r\n/g, "\n") : text))
+    .required(),
 });
 export type TicketForm = yup.InferType<typeof ticketFormSchema>;
 
@@ -171,6 +174,7 @@ export type TicketEvent = TicketHappening & {
   id: string;
   createdAt: IsoTime;
   /** Null where the server acted by itself. */
+  actorId: string | null;
   actorName: string | null;
   assigneeName: string | null;
 };

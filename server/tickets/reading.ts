@@ -122,6 +122,7 @@ export async function readTimeline(
       ...happening,
       id: `${row.version}.${row.step}`,
       createdAt: toIso(row.createdAt),
+      actorId: row.actorId,
       actorName: nameOf(caller.roster, row.actorId),
       assigneeName: nameOf(caller.roster, "assigneeId" in happening ? happening.assigneeId : null),
     };
