@@ -1,4 +1,5 @@
 import { registerRootComponent } from "expo";
+import "./core/frame/offline-start";
 import { App } from "./App";
 
 registerRootComponent(App);

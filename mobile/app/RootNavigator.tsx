@@ -5,6 +5,7 @@ import { useDirection } from "@/core/i18n";
 import { navigationRef } from "@/core/navigation/navigate";
 import { useTheme } from "@/core/theme";
 import { navigationThemeOf } from "@/core/theme/library-themes";
+import { selectIsRestoring } from "@/store/connection";
 import { useAppSelector } from "@/store/hooks";
 import { AppNavigator } from "./(app)/AppNavigator";
 import { AuthNavigator } from "./(auth)/AuthNavigator";
@@ -21,8 +22,10 @@ export function RootNavigator(): ReactNode {
   const needsPassword = useAppSelector(
     ({ session }) => session.method === "code" && !session.user?.hasPassword,
   );
+  const isRestoring = useAppSelector(selectIsRestoring);
   const initialState = useReturnAddress();
 
+  if (isRestoring) return null;
   if (needsPassword) return <ChoosePasswordScreen />;
   return (
     <NavigationContainer<ParamListBase>

@@ -36,16 +36,18 @@ export const appLinking: LinkingOptions<{ [homeRoute]: NavigatorScreenParams<Par
   },
 };
 
-/** The screen that a browser asked for before signing in, as by a link in an e-mail. It serves the first session only. */
+const openedAt = Platform.OS === "web" ? location.pathname + location.search : "";
+
+/**
+ * The screen that a browser was opened at, kept across the session's first change: a link in an e-mail leads there
+ * after signing in, and a set-up link survives the end of a session left over from another server.
+ */
 export function useReturnAddress(): InitialState | undefined {
-  const status = useAppSelector((state) => state.session.status);
-  const [asked, setAsked] = useState(() =>
-    Platform.OS === "web"
-      ? getStateFromPath(location.pathname + location.search, appLinking.config)
-      : undefined,
-  );
-  const [hasSignedIn, setHasSignedIn] = useState(false);
-  if (status === "signedIn" && !hasSignedIn) setHasSignedIn(true);
-  if (status !== "signedIn" && hasSignedIn && asked) setAsked(undefined);
-  return status === "signedIn" ? asked : undefined;
+  const isSignedIn = useAppSelector((state) => state.session.status === "signedIn");
+  const [seen, setSeen] = useState({ isSignedIn, changes: 0 });
+  if (seen.isSignedIn !== isSignedIn) setSeen({ isSignedIn, changes: seen.changes + 1 });
+  if (!openedAt || seen.changes > 1) return undefined;
+  return isSignedIn
+    ? getStateFromPath(openedAt, appLinking.config)
+    : getStateFromPath(openedAt, authLinking.config);
 }

@@ -5,7 +5,7 @@ import { readToken, writeToken } from "@/core/auth/token-storage";
 import { api, configureApi } from "@/services/api";
 import { createStore } from "@/store";
 import { answerWith } from "@/testing/answers";
-import { renderWithStore, sampleDirectory, sampleUser } from "@/testing/render";
+import { renderWithStore, sampleUser } from "@/testing/render";
 import { RootNavigator } from "../RootNavigator";
 
 // The other areas have their own tests, and would open a socket.
@@ -31,7 +31,7 @@ let mockUnsentCount = 0;
 jest.mock("@/core/outbox/useUnsentCount", () => ({ useUnsentCount: () => mockUnsentCount }));
 afterEach(() => (mockUnsentCount = 0));
 
-const account = { "GET /me": [200, sampleUser], "GET /directory": [200, sampleDirectory] };
+const account = { "GET /me": [200, sampleUser] };
 const press = (name: string | RegExp, role = "button") =>
   act(async () => fireEvent.press(screen.getByRole(role, { name })));
 const type = (label: string, text: string) =>
@@ -69,11 +69,12 @@ test("a new phone asks for its server, signs in there and keeps the token in the
   await press("Continue");
   await signIn();
 
-  expect(await screen.findByText("Sample Diner")).toBeOnTheScreen();
+  expect(await screen.findByRole("tab", { name: "Chats" })).toBeOnTheScreen();
   expect(requests[1]).toMatchObject({
     body: { email: "tom@example.com" },
     config: { baseURL: "https://chat.example.com" },
   });
+  await api.get("/me");
   expect(requests[2].config.headers.Authorization).toBe("Bearer new-token");
   expect(await readToken()).toBe("new-token");
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(

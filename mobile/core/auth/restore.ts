@@ -5,7 +5,7 @@ import type { AppStore } from "@/store";
 import { preferencesChanged, type Preferences } from "@/store/preferences";
 import { noSessionFound, signedIn, type Session } from "@/store/session";
 import { defaultServerUrl } from "./server-address";
-import { endSession, refreshAccount } from "./session-actions";
+import { endSession } from "./session-actions";
 import { readToken } from "./token-storage";
 
 const preferencesKey = "device.preferences";
@@ -66,5 +66,4 @@ export async function restoreDevice(store: AppStore): Promise<void> {
     return;
   }
   store.dispatch(signedIn(session));
-  await store.dispatch(refreshAccount());
 }

@@ -1,10 +1,8 @@
 import type { SignedIn } from "@business-messaging/contract";
 import { apiSettings, configureApi } from "@/services/api";
-import { refetchServerData } from "@/services/api-queries";
-import { fetchMe, logOut, putPassword, updateMe } from "@/services/auth";
-import { fetchDirectory } from "@/services/directory";
+import { logOut, putPassword, updateMe } from "@/services/auth";
 import type { AppThunk } from "@/store";
-import { directoryLoaded } from "@/store/directory";
+import { syncRequested } from "@/store/connection";
 import {
   passwordChosen,
   sessionEnded,
@@ -13,25 +11,12 @@ import {
   userUpdated,
   type Session,
 } from "@/store/session";
+import { loadAccount } from "@/store/synchronize";
 import { writeToken } from "./token-storage";
-
-let refreshCount = 0;
 
 /** Fetches the member's own record and the organization's structure. Offline, the cached ones stay. */
 export function refreshAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const { token } = apiSettings();
-    const refresh = ++refreshCount;
-    const answers = await Promise.all([fetchMe(), fetchDirectory()]).catch(() => null);
-    if (!answers || token !== apiSettings().token || refresh !== refreshCount) return;
-    const [user, directory] = answers;
-    // Two browser tabs can leave one member's token beside another's cached record.
-    if (user.id !== getState().session.user?.id) return dispatch(endSession());
-    const languageChanged = user.language !== getState().session.user?.language;
-    dispatch(userUpdated(user));
-    dispatch(directoryLoaded(directory));
-    if (languageChanged) dispatch(refetchServerData());
-  };
+  return (dispatch) => dispatch(loadAccount).catch(() => undefined);
 }
 
 export function startSession({ token, user }: SignedIn, method: Session["method"]): AppThunk<Promise<void>> {
@@ -39,7 +24,6 @@ export function startSession({ token, user }: SignedIn, method: Session["method"
     await writeToken(token);
     configureApi({ token });
     dispatch(signedIn({ user, method }));
-    void dispatch(refreshAccount());
   };
 }
 
@@ -67,8 +51,7 @@ export function signOut(): AppThunk<Promise<void>> {
 export function changeMyLanguage(language: string): AppThunk<Promise<void>> {
   return async (dispatch) => {
     dispatch(userUpdated(await updateMe({ language })));
-    dispatch(refetchServerData());
-    await dispatch(refreshAccount());
+    dispatch(syncRequested());
   };
 }
 
