@@ -1,0 +1,81 @@
+import type { LanguageSupport, LanguageUse } from "@business-messaging/contract";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Card, ListRow, Pill, QueryView, RowGroup, Screen, Section } from "@/components/ui";
+import { languageName, useFormat } from "@/core/i18n";
+import { navigate } from "@/core/navigation";
+import { useTranslationStatus } from "@/hooks/useTranslationStatus";
+import { StaffLanguages } from "./StaffLanguages";
+import { languagesInUse, supportOf, supportTones } from "./support";
+import { TrialCard } from "./TrialCard";
+
+const failureKinds = ["no_model", "engine_error", "failed_checks"] as const;
+
+function LanguageRow({ use, support }: { use: LanguageUse; support: LanguageSupport }): ReactNode {
+  const { t } = useTranslation("translation");
+  const { number } = useFormat();
+  const facts = [
+    t("members", { number: number(use.memberCount) }),
+    ...(use.backlog > 0 ? [t("backlog", { number: number(use.backlog) })] : []),
+    ...failureKinds
+      .filter((kind) => use.failures[kind] > 0)
+      .map((kind) => t(`failures.${kind}`, { number: number(use.failures[kind]) })),
+  ];
+  return (
+    <ListRow
+      testID={`language-${use.language}`}
+      title={languageName(use.language)}
+      subtitle={facts.join("\n")}
+      trailing={<Pill label={t(`support.${support}`)} tone={supportTones[support]} style={styles.pill} />}
+    />
+  );
+}
+
+export function TranslationScreen(): ReactNode {
+  const { t } = useTranslation("translation");
+  const query = useTranslationStatus();
+  return (
+    <Screen onRefresh={query.refetch}>
+      <QueryView query={query}>
+        {(status) => (
+          <>
+            <Section title={t("languagesInUse")}>
+              <RowGroup>
+                {status.inUse.map((use) => (
+                  <LanguageRow key={use.language} use={use} support={supportOf(status, use.language)} />
+                ))}
+              </RowGroup>
+              <Card>
+                <StaffLanguages />
+              </Card>
+            </Section>
+            <Section title={t("wording")}>
+              <RowGroup>
+                <ListRow
+                  icon="book-outline"
+                  tone="violet"
+                  title={t("glossary.title")}
+                  subtitle={t("glossary.summary")}
+                  onPress={() => navigate("AdminGlossary")}
+                />
+                <ListRow
+                  icon="pricetags-outline"
+                  tone="blue"
+                  title={t("names.title")}
+                  subtitle={t("names.summary")}
+                  onPress={() => navigate("AdminTranslatedNames")}
+                />
+              </RowGroup>
+            </Section>
+            <Section title={t("trial.title")}>
+              <TrialCard languages={languagesInUse(status)} />
+            </Section>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ pill: { maxWidth: "50%" } });
