@@ -1,4 +1,3 @@
-import emojiRegex from "emoji-regex";
 import { find as findLinks } from "linkifyjs";
 import { readWords, type Word } from "./phrase-index";
 import { anyMarker, markers, type Masked, type Piece, type PieceSpan } from "./pieces";
@@ -22,9 +21,9 @@ const mentions = pattern(
 );
 
 const symbols = [
-  emojiRegex(),
   pattern(
-    String.raw`(?:(?![°№])[\p{So}\p{Co}\u2190-\u21ff]\ufe0f?)+`,
+    String.raw`(?:(?![°№])[\p{Extended_Pictographic}\p{So}\p{Co}\u2190-\u21ff][\p{Emoji_Modifier}\ufe0e\ufe0f\u200d\u{e0020}-\u{e007f}]*)+`,
+    String.raw`[#*\d]\ufe0f?\u20e3`,
     String.raw`(?<!\S)(?:[:;=]['-]?[)(DPpO/|*]+|<3+|[xX]D+|\^_*\^|-_-|[-=]+>|:[a-z_]+:)(?![\p{L}\p{N}])`,
     String.raw`(?<=\p{L})[:;]-?[)(]+(?!\S)`,
   ),
