@@ -3,11 +3,15 @@ import type {
   CommandName,
   ConversationSummary,
   Message,
+  Page,
+  PageQuery,
+  SendRequest,
   SystemLine,
   UserCard,
 } from "@business-messaging/contract";
 import type { Transaction } from "../db/transaction";
 import type { Caller } from "../http/route";
+import type { Refusal } from "../platform/refusal";
 
 export interface Draft {
   clientId: string;
@@ -44,6 +48,23 @@ export type CommandHandler = (
   command: { clientId: string; channelId: string; argument: string },
 ) => Promise<CommandOutcome>;
 
+export type ThreadReplyHook = (tx: Transaction, sender: Caller, reply: Posted) => Promise<void>;
+
+/** Whose socket it is. What they may do is checked afresh for each frame. */
+export interface Identity {
+  orgId: string;
+  userId: string;
+}
+
+export type SendOutcome = { id: string } | CommandOutcome | Refusal;
+
+/** What sockets ask of chat. */
+export interface ChatInbox {
+  /** Carries out the first request, and as many after it as can share its commit. Gives one outcome for each of those. */
+  send(sender: Identity, requests: readonly [SendRequest, ...SendRequest[]]): Promise<SendOutcome[]>;
+  markRead(reader: Identity, channelId: string, messageId: string): Promise<unknown>;
+}
+
 /** What other subjects may ask of chat. */
 export interface Chat {
   /** Posts as a socket's send does, with the same checks and de-duplication, but parses no command and runs no thread hook. */
@@ -60,11 +81,13 @@ export interface Chat {
   ): Promise<string>;
   moveThread(tx: Transaction, channelId: string, departmentId: string): Promise<void>;
   /** Runs in the transaction of a socket's new send to a ticket's thread. A Refusal rejects that send alone. */
-  onThreadReply(hook: (tx: Transaction, sender: Caller, reply: Posted) => Promise<void>): void;
+  onThreadReply(hook: ThreadReplyHook): void;
   /** A command is never posted. A Refusal becomes `message.rejected`. */
   onCommand(name: CommandName, handler: CommandHandler): void;
   /** Those of the messages that the reader may see, by id, in the reader's language. */
   readMessages(reader: Caller, messageIds: readonly string[]): Promise<Map<string, Message>>;
+  /** Newest first. */
+  history(reader: Caller, channelId: string, query: PageQuery): Promise<Page<Message>>;
   /** Unread count and last message of those of the channels that the reader may open. */
   summarize(reader: Caller, channelIds: readonly string[]): Promise<Map<string, ConversationSummary>>;
 }

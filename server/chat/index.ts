@@ -1,13 +1,44 @@
 import type { Core } from "../core";
 import type { Subject } from "../http/route";
-import type { PushGateway } from "../notifications/push-gateway";
-import type { Hub } from "../realtime/hub";
-import type { Translations } from "../translation/translations";
-import type { Chat } from "./chat";
+import { byId } from "../platform/collections";
+import { followTranslations } from "./changes";
+import { summarize } from "./channels";
+import type { Chat, ChatInbox } from "./chat";
+import type { ChatContext, ChatUses } from "./context";
+import { newThread } from "./conversations";
+import { createMarkRead } from "./cursors";
+import { readHistory } from "./history";
+import { deliverLive } from "./live";
+import { findVisible } from "./message-rows";
+import { postSystemLines } from "./posting";
+import { presentTo } from "./present";
+import { chatRoutes } from "./routes";
+import { createSending } from "./sending";
 
-export function createChat(
-  _core: Core,
-  _uses: { hub: Hub; push: PushGateway; translations: Translations },
-): Chat & Subject {
-  return { routes: [], onThreadReply: () => {}, onCommand: () => {} } as unknown as Chat & Subject;
+export function createChat(core: Core, uses: ChatUses): Chat & ChatInbox & Subject {
+  const context: ChatContext = { ...core, ...uses };
+  const markRead = createMarkRead(context);
+  deliverLive(context);
+  uses.translations.onSettled("message", (tx, settled) => followTranslations(context, tx, settled));
+
+  return {
+    routes: chatRoutes(context, markRead),
+    ...createSending(context),
+    markRead,
+    postSystemLines: (tx, drafts) => postSystemLines(context, tx, drafts),
+    history: (reader, channelId, query) => readHistory(context, reader, channelId, query),
+    summarize: (reader, channelIds) => summarize(context, reader, channelIds),
+    async readMessages(reader, messageIds) {
+      const visible = await findVisible(core.db, reader, messageIds);
+      return byId(await presentTo(context, reader, visible.map(({ row }) => row)));
+    },
+    async openThread(tx, { orgId, requesterId, departmentId }) {
+      const thread = newThread(orgId, requesterId, departmentId);
+      await tx.db.insertInto("conversations").values({ ...thread, clock: 0 }).execute();
+      return thread.id;
+    },
+    async moveThread(tx, channelId, departmentId) {
+      await tx.db.updateTable("conversations").set({ departmentId }).where("id", "=", channelId).execute();
+    },
+  };
 }

@@ -1,0 +1,103 @@
+import { sql } from "kysely";
+import { v5 as nameBasedId } from "uuid";
+import { rowsPerStatement } from "../db/columns";
+import type { Queries } from "../db/tables";
+import type { ConversationRow } from "../db/tables/chat";
+import type { Transaction } from "../db/transaction";
+import { chunked, groupBy } from "../platform/collections";
+import { newId } from "../platform/ids";
+import type { Roster } from "../roster/roster";
+import type { ChatContext } from "./context";
+import { everyRow, givenRows, inLockOrder } from "./given-rows";
+
+export type Conversation = Omit<ConversationRow, "clock">;
+
+const columnTypes = {
+  id: "text",
+  orgId: "text",
+  kind: "text",
+  firstUserId: "text",
+  secondUserId: "text",
+  departmentId: "text",
+  clock: "bigint",
+} as const;
+const columnNames = Object.keys(columnTypes) as (keyof ConversationRow)[];
+const nobody = { firstUserId: null, secondUserId: null, departmentId: null };
+const threadPrefix = "thread-";
+
+export function channelConversation(orgId: string, id: string): Conversation {
+  return { id, orgId, kind: "channel", ...nobody };
+}
+
+/** Two people have one id between them, whoever asks and however often. */
+export function directConversation(orgId: string, userIds: [string, string]): Conversation {
+  const [firstUserId, secondUserId] = userIds.toSorted() as [string, string];
+  const id = `dm-${nameBasedId(`${firstUserId} ${secondUserId}`, nameBasedId.URL)}`;
+  return { id, orgId, kind: "dm", ...nobody, firstUserId, secondUserId };
+}
+
+export function newThread(orgId: string, requesterId: string, departmentId: string): Conversation {
+  return { id: threadPrefix + newId(), orgId, kind: "ticket", ...nobody, firstUserId: requesterId, departmentId };
+}
+
+export function isThreadId(channelId: string): boolean {
+  return channelId.startsWith(threadPrefix);
+}
+
+/** Those that exist in the roster's organization, by id. Admin-made channels cost no query. */
+export async function findConversations(
+  db: Queries,
+  roster: Roster,
+  ids: Iterable<string>,
+): Promise<Map<string, Conversation>> {
+  const orgId = roster.organization.id;
+  const conversations = new Map<string, Conversation>();
+  const stored: string[] = [];
+  for (const id of new Set(ids)) {
+    if (roster.structure.channels.has(id)) conversations.set(id, channelConversation(orgId, id));
+    else stored.push(id);
+  }
+  for (const chunk of chunked(stored, rowsPerStatement)) {
+    const rows = await db.selectFrom("conversations").selectAll().where("id", "in", chunk).execute();
+    for (const { clock: _, ...row } of rows) if (row.orgId === orgId) conversations.set(row.id, row);
+  }
+  return conversations;
+}
+
+/**
+ * Gives one time for each entry, rising within a conversation whatever the wall clock does. The rows stay locked until the
+ * commit, so on any number of nodes the order of these times is the order of commits. A missing row is made here.
+ */
+export async function takeTimes(
+  { engine, clock }: ChatContext,
+  tx: Transaction,
+  entries: readonly Conversation[],
+): Promise<number[]> {
+  if (entries.length === 0) return [];
+  const before = clock.now() - 1;
+  const groups = groupBy(entries, ({ id }) => id);
+  const wanted = [...groups.values()].map((group) => ({ ...group[0]!, clock: before + group.length }));
+  const advanced = sql<number>`conversations.clock + excluded.clock - ${before}`;
+  const rows = await tx.db
+    .insertInto("conversations")
+    .columns(columnNames)
+    .expression(
+      tx.db
+        .selectFrom(givenRows(engine, inLockOrder(wanted, ({ id }) => id), columnTypes))
+        .selectAll()
+        .where(everyRow),
+    )
+    .onConflict((conflict) =>
+      conflict.column("id").doUpdateSet({
+        clock: sql`case when ${advanced} > excluded.clock then ${advanced} else excluded.clock end`,
+      }),
+    )
+    .returning(["id", "clock"])
+    .execute();
+  const last = new Map(rows.map(({ id, clock }) => [id, clock - groups.get(id)!.length]));
+  return entries.map(({ id }) => {
+    const time = last.get(id)! + 1;
+    last.set(id, time);
+    return time;
+  });
+}

@@ -1,0 +1,139 @@
+import { sql } from "kysely";
+import type { Transaction } from "../db/transaction";
+import { groupBy } from "../platform/collections";
+import { Refusal } from "../platform/refusal";
+import { createBatcher } from "./batcher";
+import type { Identity } from "./chat";
+import type { Composed } from "./compose";
+import type { ChatContext } from "./context";
+import { findConversations } from "./conversations";
+import type { MessagesPosted } from "./events";
+import { everyRow, givenRows, inLockOrder } from "./given-rows";
+import { accessColumns, accessOf, visibleToGiven, type Access } from "./visibility";
+
+interface Place {
+  userId: string;
+  channelId: string;
+}
+
+interface Read extends Place {
+  through: number;
+}
+
+const readColumns = { userId: "text", channelId: "text", through: "bigint" } as const;
+export const placeKey = ({ channelId, userId }: Place): string => `${channelId} ${userId}`;
+
+/** The furthest read of each cursor, since one statement may change a row only once. */
+function furthest<Each extends Read>(reads: readonly Each[]): Each[] {
+  const latest = new Map<string, Each>();
+  for (const read of reads) {
+    const key = placeKey(read);
+    if (read.through > (latest.get(key)?.through ?? 0)) latest.set(key, read);
+  }
+  return inLockOrder(latest, ([key]) => key).map(([, read]) => read);
+}
+
+/** Moves cursors forward, never back. Answers with those that passed someone else's message. */
+async function storeCursors({ engine }: ChatContext, tx: Transaction, reads: readonly Read[]): Promise<Read[]> {
+  if (reads.length === 0) return [];
+  const { rows } = await sql<Read & { passed: 1 | null }>`
+    insert into "readCursors" ("userId", "channelId", "lastReadAt", "previousReadAt")
+    select *, 0 from ${givenRows(engine, reads, readColumns)} where ${everyRow}
+    on conflict ("channelId", "userId") do update
+      set "lastReadAt" = excluded."lastReadAt", "previousReadAt" = "readCursors"."lastReadAt"
+      where excluded."lastReadAt" > "readCursors"."lastReadAt"
+    returning "userId", "channelId", "lastReadAt" as through, (
+      select 1 from messages
+      where messages."channelId" = "readCursors"."channelId"
+        and messages."createdAt" > "previousReadAt" and messages."createdAt" <= "lastReadAt"
+        and coalesce(messages."senderId", '') <> "userId"
+      order by messages."createdAt" limit 1
+    ) as passed`.execute(tx.db);
+  return rows.filter(({ passed }) => passed).map(({ passed: _, ...read }) => read);
+}
+
+/** Counts the targeted messages that these reads cover toward their reach. */
+async function countReads({ engine }: ChatContext, tx: Transaction, reads: readonly Read[]): Promise<void> {
+  if (reads.length === 0) return;
+  const { rows } = await sql<{ messageId: string; senderId: string }>`
+    update recipients set unread = 0
+    from ${givenRows(engine, reads, readColumns)}
+    where recipients.unread = 1 and recipients."userId" = given."userId"
+      and recipients."channelId" = given."channelId" and recipients."createdAt" <= given.through
+    returning "messageId", "senderId"`.execute(tx.db);
+  const messages = [...new Map(rows.map((row) => [row.messageId, row])).values()];
+  if (messages.length > 0) tx.publish({ type: "chat.reach", messages });
+}
+
+/**
+ * Sending reads everything before the message or, where it waited in the outbox, only what its sender had seen.
+ * Answers with the cursors of the first kind.
+ */
+export async function moveSendersCursors(
+  context: ChatContext,
+  tx: Transaction,
+  stored: readonly Composed[],
+): Promise<MessagesPosted["caughtUp"]> {
+  const reads = furthest(
+    stored.map(({ access, row: { createdAt }, seenThrough }) => {
+      const seen = seenThrough === undefined ? createdAt : seenThrough === null ? 0 : Date.parse(seenThrough);
+      return { ...access, through: Math.min(seen, createdAt), isCaughtUp: seen >= createdAt };
+    }),
+  );
+  const passed = await storeCursors(context, tx, reads);
+  await countReads(context, tx, passed);
+  if (passed.length > 0) await context.push.markRead(tx, passed);
+  const behind = reads.filter(({ isCaughtUp }) => !isCaughtUp);
+  if (behind.length > 0) tx.publish({ type: "chat.summaries", change: "cursors", readers: behind });
+  return reads
+    .filter(({ isCaughtUp }) => isCaughtUp)
+    .map(({ userId, channelId, through }) => ({ userId, channelId, lastReadAt: through }));
+}
+
+interface ReadRequest extends Identity {
+  channelId: string;
+  messageId: string;
+}
+
+async function markAllRead(context: ChatContext, tx: Transaction, requests: ReadRequest[]): Promise<(Access | Refusal)[]> {
+  const allowed: (Access & { index: number; messageId: string })[] = [];
+  const numbered = requests.map((request, index) => ({ ...request, index }));
+  for (const [orgId, own] of groupBy(numbered, (request) => request.orgId)) {
+    const roster = await context.rosters.current(orgId, tx);
+    const conversations = await findConversations(tx.db, roster, own.map(({ channelId }) => channelId));
+    for (const { userId, channelId, messageId, index } of own) {
+      const access = accessOf({ user: roster.users.get(userId)!, roster }, conversations.get(channelId));
+      if (access) allowed.push({ ...access, index, messageId: messageId.toWellFormed() });
+    }
+  }
+  const { rows } = await sql<Access & { index: number; through: number | null }>`
+    select "userId", "channelId", "seesInternal", "index", (
+      select case when messages."channelId" = given."channelId" then messages."createdAt" end
+      from messages where messages.id = given."messageId" and ${visibleToGiven}
+    ) as through
+    from ${givenRows(context.engine, allowed, { ...accessColumns, index: "bigint", messageId: "text" })}`.execute(tx.db);
+
+  const reads = furthest(rows.map(({ index: _, through, ...access }) => ({ ...access, through: through ?? 0 })));
+  if (reads.length > 0) {
+    await countReads(context, tx, await storeCursors(context, tx, reads));
+    await context.push.markRead(tx, reads);
+    tx.publish({ type: "chat.summaries", change: "cursors", readers: reads });
+  }
+  const outcomes = new Map(rows.map((row) => [row.index, row.through === null ? new Refusal("not_found") : row]));
+  return requests.map((_, index) => outcomes.get(index) ?? new Refusal("channel_not_found"));
+}
+
+/** Every reader of every message sends one of these, so they wait a little to share a commit. */
+export function createMarkRead(
+  context: ChatContext,
+): (reader: Identity, channelId: string, messageId: string) => Promise<Access> {
+  const submit = createBatcher(
+    (requests: ReadRequest[]) => context.transact((tx) => markAllRead(context, tx, requests)),
+    { capacity: 500, restMs: 25 },
+  );
+  return async ({ orgId, userId }, channelId, messageId) => {
+    const outcome = await submit({ orgId, userId, channelId, messageId });
+    if (outcome instanceof Refusal) throw outcome;
+    return outcome;
+  };
+}
