@@ -1,5 +1,4 @@
 import {
-  foldText,
   type Channel,
   type ConversationSummary,
   type MemberPage,
@@ -7,18 +6,25 @@ import {
   type PageQuery,
 } from "@business-messaging/contract";
 import { sql } from "kysely";
+import { everyoneByName, searchByName } from "../directory/name-search";
 import type { Caller } from "../http/route";
 import { byId, groupBy } from "../platform/collections";
 import { pageOf, readCursor } from "../platform/paging";
 import { found, Refusal } from "../platform/refusal";
-import { toPerson, type Member, type Roster } from "../roster/roster";
+import { toPerson, type Roster } from "../roster/roster";
 import type { ChatContext } from "./context";
 import { channelConversation, directConversation, type Conversation } from "./conversations";
 import { placeKey } from "./cursors";
 import { loadMessages } from "./message-rows";
 import { presentMessages } from "./present";
 import { loadReadStates } from "./read-states";
-import { accessOf, membersOf, openConversation, openConversations, type OpenConversation } from "./visibility";
+import {
+  accessOf,
+  membersOf,
+  openConversation,
+  openConversations,
+  type OpenConversation,
+} from "./visibility";
 
 type Summary = ConversationSummary & Pick<Channel, "awaitingConfirmation">;
 
@@ -42,9 +48,17 @@ async function loadSummaries(
           .where("awaiting", "=", sql.lit(1))
           .where("userId", "in", [...new Set(inChannels.map(({ access }) => access.userId))])
           .execute();
-  const pinned = groupBy(awaiting.sort((a, b) => a.createdAt - b.createdAt), placeKey);
-  const pinnedIds = readers.map((reader) => pinned.get(placeKey(reader))?.map(({ messageId }) => messageId) ?? []);
-  const rows = await loadMessages(context.db, [...states.flatMap(({ lastMessageId }) => lastMessageId ?? []), ...pinnedIds.flat()]);
+  const pinned = groupBy(
+    awaiting.sort((a, b) => a.createdAt - b.createdAt),
+    placeKey,
+  );
+  const pinnedIds = readers.map(
+    (reader) => pinned.get(placeKey(reader))?.map(({ messageId }) => messageId) ?? [],
+  );
+  const rows = await loadMessages(context.db, [
+    ...states.flatMap(({ lastMessageId }) => lastMessageId ?? []),
+    ...pinnedIds.flat(),
+  ]);
   const messages = byId(await presentMessages(context, roster, [...rows.values()], language));
   return states.map(({ state, lastMessageId }, index) => ({
     ...state,
@@ -60,7 +74,12 @@ export async function summarize(
 ): Promise<Map<string, ConversationSummary>> {
   const places = [...(await openConversations(context.db, reader, channelIds)).values()];
   const summaries = await loadSummaries(context, reader.roster, places, reader.user.readsLanguage);
-  return new Map(summaries.map(({ awaitingConfirmation: _, ...summary }, index) => [places[index]!.conversation.id, summary]));
+  return new Map(
+    summaries.map(({ awaitingConfirmation: _, ...summary }, index) => [
+      places[index]!.conversation.id,
+      summary,
+    ]),
+  );
 }
 
 /** Channels and direct messages as readers of one language get them, in order. */
@@ -71,7 +90,9 @@ export async function describeChannels(
   language: string,
 ): Promise<Channel[]> {
   const summaries = await loadSummaries(context, roster, places, language);
-  const adminMade = new Set(places.flatMap(({ conversation }) => roster.structure.channels.get(conversation.id) ?? []));
+  const adminMade = new Set(
+    places.flatMap(({ conversation }) => roster.structure.channels.get(conversation.id) ?? []),
+  );
   const named = byId(await context.translations.withLocalNames([...adminMade], language));
   return places.map(({ conversation, access }, index) => {
     const { id, orgId, kind, firstUserId, secondUserId } = conversation;
@@ -79,9 +100,20 @@ export async function describeChannels(
     const channel = named.get(id);
     if (channel) return { ...channel, ...counts };
     const memberIds = [firstUserId, secondUserId].filter((userId) => userId !== null);
-    const name = kind === "dm" ? roster.users.get(memberIds.find((userId) => userId !== access.userId)!)!.displayName : "";
+    const name =
+      kind === "dm"
+        ? roster.users.get(memberIds.find((userId) => userId !== access.userId)!)!.displayName
+        : "";
     const audience = { audienceRoleIds: [], audienceLocationIds: [], memberIds };
-    return { id, orgId, name, localName: name, kind: kind === "dm" ? kind : "ticket", ...audience, ...counts };
+    return {
+      id,
+      orgId,
+      name,
+      localName: name,
+      kind: kind === "dm" ? kind : "ticket",
+      ...audience,
+      ...counts,
+    };
   });
 }
 
@@ -91,23 +123,40 @@ export async function readChannel(context: ChatContext, reader: Caller, channelI
 }
 
 /** In order of id, which new messages cannot shift between one page and the next. */
-export async function listChannels(context: ChatContext, reader: Caller, query: PageQuery): Promise<Page<Channel>> {
+export async function listChannels(
+  context: ChatContext,
+  reader: Caller,
+  query: PageQuery,
+): Promise<Page<Channel>> {
   const { user, roster } = reader;
   const [after = ""] = readCursor(query.cursor, ["string"]) ?? [];
   const directWhere = (column: "firstUserId" | "secondUserId") =>
-    context.db.selectFrom("conversations").selectAll().where(column, "=", user.id).where("secondUserId", "is not", null);
+    context.db
+      .selectFrom("conversations")
+      .selectAll()
+      .where(column, "=", user.id)
+      .where("secondUserId", "is not", null);
   const direct = await directWhere("firstUserId").unionAll(directWhere("secondUserId")).execute();
-  const all: Conversation[] = [...roster.channelsOf(user).map(({ id }) => channelConversation(user.orgId, id)), ...direct];
+  const all: Conversation[] = [
+    ...roster.channelsOf(user).map(({ id }) => channelConversation(user.orgId, id)),
+    ...direct,
+  ];
   const rest = all.filter(({ id }) => id > after).sort((a, b) => (a.id < b.id ? -1 : 1));
   const { items, nextCursor } = pageOf(rest, query.limit, ({ id }) => [id]);
   // A direct message opened by someone newer than this request's roster waits for its own event.
   const places = items
-    .filter(({ firstUserId, secondUserId }) => [firstUserId, secondUserId].every((id) => !id || roster.users.has(id)))
+    .filter(({ firstUserId, secondUserId }) =>
+      [firstUserId, secondUserId].every((id) => !id || roster.users.has(id)),
+    )
     .map((conversation) => ({ conversation, access: accessOf(reader, conversation)! }));
   return { items: await describeChannels(context, roster, places, user.readsLanguage), nextCursor };
 }
 
-export async function openDirectMessage(context: ChatContext, caller: Caller, otherId: string): Promise<Channel> {
+export async function openDirectMessage(
+  context: ChatContext,
+  caller: Caller,
+  otherId: string,
+): Promise<Channel> {
   const { user, roster } = caller;
   const other = found(roster.users.get(otherId));
   if (other.id === user.id) throw new Refusal("dm_with_self");
@@ -126,17 +175,16 @@ export async function openDirectMessage(context: ChatContext, caller: Caller, ot
   return readChannel(context, caller, conversation.id);
 }
 
-const sortedMembers = new WeakMap<readonly Member[], { key: string; user: Member }[]>();
-
-export async function listMembers(context: ChatContext, reader: Caller, channelId: string, query: PageQuery): Promise<MemberPage> {
-  const { conversation } = await openConversation(context.db, reader, channelId);
-  const members = membersOf(reader.roster, conversation);
-  let sorted = sortedMembers.get(members);
-  if (!sorted) {
-    sorted = members.map((user) => ({ key: `${foldText(user.displayName)}\n${user.id}`, user }));
-    sortedMembers.set(members, sorted.sort((a, b) => (a.key < b.key ? -1 : 1)));
-  }
-  const [after = ""] = readCursor(query.cursor, ["string"]) ?? [];
-  const { items, nextCursor } = pageOf(sorted.filter(({ key }) => key > after), query.limit, ({ key }) => [key]);
-  return { items: items.map(({ user }) => toPerson(user)), nextCursor, total: members.length };
+export async function listMembers(
+  { db }: ChatContext,
+  reader: Caller,
+  channelId: string,
+  query: PageQuery,
+): Promise<MemberPage> {
+  const { conversation } = await openConversation(db, reader, channelId);
+  const members = new Set(membersOf(reader.roster, conversation));
+  const { items, nextCursor } = searchByName(everyoneByName(reader.roster), query, {
+    where: (user) => members.has(user),
+  });
+  return { items: items.map(toPerson), nextCursor, total: members.size };
 }

@@ -44,7 +44,9 @@ export function checkBody(body: string): string {
   return body.toWellFormed();
 }
 
-export function newMessageRow(fields: Pick<MessageRow, "channelId" | "senderId" | "kind"> & Partial<MessageRow>): MessageRow {
+export function newMessageRow(
+  fields: Pick<MessageRow, "channelId" | "senderId" | "kind"> & Partial<MessageRow>,
+): MessageRow {
   const id = fields.id ?? newId();
   return {
     id,
@@ -64,7 +66,11 @@ export function newMessageRow(fields: Pick<MessageRow, "channelId" | "senderId" 
   };
 }
 
-export function mentionsIn({ roster }: Caller, conversation: Conversation, body: string): MessageDetails["mentions"] {
+export function mentionsIn(
+  { roster }: Caller,
+  conversation: Conversation,
+  body: string,
+): MessageDetails["mentions"] {
   return findMentions(roster, body, (user) => accessOf({ user, roster }, conversation) !== null);
 }
 
@@ -77,7 +83,9 @@ function findOriginal(
   const original = originals.get(id);
   const isVisible =
     original?.channelId === conversation.id &&
-    viewersOf(roster, conversation, original, audiences.get(original.audienceId)).some(({ id }) => id === user.id);
+    viewersOf(roster, conversation, original, audiences.get(original.audienceId)).some(
+      ({ id }) => id === user.id,
+    );
   if (!isVisible) throw new Refusal("quote_not_found");
   return original;
 }
@@ -93,9 +101,11 @@ export function compose(
   const { celebration, targetRoleIds = [], targetAreaId, replyToId } = outgoing;
   const conversation = surroundings.conversations.get(outgoing.channelId);
   const access = accessOf(sender, conversation);
-  if (!conversation || !access) throw new Refusal("channel_not_found");
+  if (!conversation || !access || (celebration && conversation.kind === "ticket"))
+    throw new Refusal("channel_not_found");
   const body = celebration && !visibleCharacter.test(outgoing.body) ? "" : checkBody(outgoing.body);
-  if (conversation.kind === "dm" && membersOf(roster, conversation).length < 2) throw new Refusal("recipient_deactivated");
+  if (conversation.kind === "dm" && membersOf(roster, conversation).length < 2)
+    throw new Refusal("recipient_deactivated");
   if (outgoing.internal && !access.seesInternal) throw new Refusal("forbidden");
   const original = replyToId ? findOriginal(sender, conversation, replyToId, surroundings) : undefined;
 

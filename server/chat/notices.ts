@@ -6,9 +6,22 @@ import type { Composed } from "./compose";
 import type { Conversation } from "./conversations";
 
 /** A notification about a message, for those of the users who did not send it. */
-export function noticeOf(kind: NotificationKind, orgId: string, row: MessageRow, users: readonly Member[]): Push[] {
+export function noticeOf(
+  kind: NotificationKind,
+  orgId: string,
+  row: MessageRow,
+  users: readonly Member[],
+  at = row.createdAt,
+): Push[] {
   const userIds = users.map(({ id }) => id).filter((id) => id !== row.senderId);
-  const payload = { kind, orgId, channelId: row.channelId, messageId: row.id, actorId: row.senderId ?? undefined };
+  const payload = {
+    kind,
+    orgId,
+    channelId: row.channelId,
+    messageId: row.id,
+    actorId: row.senderId ?? undefined,
+    at,
+  };
   return userIds.length > 0 ? [{ userIds, payload }] : [];
 }
 
@@ -22,7 +35,12 @@ export function mentionNotices(
   const mentioned = new Set(mentions.map(({ userId }) => userId));
   // A requester is told of every reply to their ticket as it is.
   if (kind === "ticket") mentioned.delete(firstUserId!);
-  return noticeOf("message.mention", orgId, row, viewers.filter(({ id }) => mentioned.has(id)));
+  return noticeOf(
+    "message.mention",
+    orgId,
+    row,
+    viewers.filter(({ id }) => mentioned.has(id)),
+  );
 }
 
 /** At most one for each person. */

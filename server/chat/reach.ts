@@ -1,4 +1,11 @@
-import { chatLimits, type Page, type Reach, type ReachCounts, type Reminded, type Rendition } from "@business-messaging/contract";
+import {
+  chatLimits,
+  type Page,
+  type Reach,
+  type ReachCounts,
+  type Reminded,
+  type Rendition,
+} from "@business-messaging/contract";
 import { sql } from "kysely";
 import type { Queries } from "../db/tables";
 import type { Caller } from "../http/route";
@@ -6,7 +13,14 @@ import { minute } from "../platform/clock";
 import { Refusal } from "../platform/refusal";
 import type { ChatContext } from "./context";
 import { takeTimes } from "./conversations";
-import { detailsOf, loadAudiences, loadMessages, requireVisible, sourceTextOf, type VisibleMessage } from "./message-rows";
+import {
+  detailsOf,
+  loadAudiences,
+  loadMessages,
+  requireVisible,
+  sourceTextOf,
+  type VisibleMessage,
+} from "./message-rows";
 import { noticeOf } from "./notices";
 import { byLanguage, viewersOf } from "./visibility";
 
@@ -56,7 +70,8 @@ export function confirm({ transact }: ChatContext, caller: Caller, messageId: st
   return transact(async (tx) => {
     const { row } = await requireVisible(tx.db, caller, messageId);
     if (row.deletedAt !== null) throw new Refusal("message_deleted");
-    if (!detailsOf(row).asksConfirmation || row.senderId === userId) throw new Refusal("confirmation_not_asked");
+    if (!detailsOf(row).asksConfirmation || row.senderId === userId)
+      throw new Refusal("confirmation_not_asked");
     const confirmed = await tx.db
       .updateTable("recipients")
       .set({ awaiting: 0, confirmed: 1, unread: 0 })
@@ -67,7 +82,13 @@ export function confirm({ transact }: ChatContext, caller: Caller, messageId: st
       .execute();
     if (confirmed.length === 0) return;
     tx.publish({ type: "chat.reach", messages: confirmed });
-    tx.publish({ type: "chat.summaries", change: "channel", orgId, channelId: row.channelId, userIds: [userId] });
+    tx.publish({
+      type: "chat.summaries",
+      change: "channel",
+      orgId,
+      channelId: row.channelId,
+      userIds: [userId],
+    });
   });
 }
 
@@ -89,7 +110,7 @@ export function remindTheRest(context: ChatContext, caller: Caller, messageId: s
     const reminded = viewersOf(caller.roster, conversation, row, new Set(rest.map(({ userId }) => userId)));
     if (reminded.length > 0) {
       await tx.db.updateTable("messages").set({ remindedAt: now }).where("id", "=", messageId).execute();
-      await context.push.send(tx, noticeOf("message.reminder", conversation.orgId, row, reminded));
+      await context.push.send(tx, noticeOf("message.reminder", conversation.orgId, row, reminded, now));
     }
     return { remindedCount: reminded.length };
   });
@@ -102,7 +123,12 @@ export async function readRenditions(
   messageId: string,
 ): Promise<Page<Rendition>> {
   const { row, conversation } = await requireOwn(db, caller, messageId);
-  const viewers = viewersOf(caller.roster, conversation, row, (await loadAudiences(db, [row])).get(row.audienceId));
+  const viewers = viewersOf(
+    caller.roster,
+    conversation,
+    row,
+    (await loadAudiences(db, [row])).get(row.audienceId),
+  );
   const readers = row.body ? viewers.filter(({ id }) => id !== caller.user.id) : [];
   const items: Rendition[] = [];
   for (const [language, userIds] of byLanguage(readers)) {
