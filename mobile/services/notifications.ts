@@ -40,3 +40,7 @@ export async function putChannelMuted(channelId: string, muted: boolean): Promis
   return (await api.put<NotificationSettings>(`/notifications/settings/channels/${channelId}`, { muted }))
     .data;
 }
+
+export async function registerDevice(token: string): Promise<void> {
+  await api.post("/notifications/register", { token });
+}

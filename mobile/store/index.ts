@@ -10,6 +10,7 @@ import {
   type UnknownAction,
 } from "@reduxjs/toolkit";
 import { refetchServerData, serverApi } from "@/services/api-queries";
+import { bannerSlice } from "./banner";
 import { cartSlice, listenForCart } from "./cart";
 import { channelsSlice } from "./channels";
 import { connectionSlice } from "./connection";
@@ -35,6 +36,7 @@ const slices = combineSlices(
   outboxSlice,
   rowsSlice,
   notificationsSlice,
+  bannerSlice,
   ticketsSlice,
   cartSlice,
   serverApi,

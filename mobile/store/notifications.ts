@@ -21,7 +21,7 @@ export interface NotificationsState {
   unread: UnreadNotification[];
   /** Lately seen. A notification's frame can arrive after the one that clears it. */
   clearedIds: string[];
-  /** Notifications and messages that this device has announced, or has passed over for good. */
+  /** Notifications that this device has announced, or has passed over for good. */
   announcedIds: string[];
   /** Null until first fetched. */
   settings: NotificationSettings | null;

@@ -1,4 +1,5 @@
 import { addListener } from "@reduxjs/toolkit";
+import { startAnnouncer } from "@/core/notifications/announcer";
 import { OutboxSender } from "@/core/outbox/outbox-sender";
 import { OutboxStorage, outboxPrefix } from "@/core/outbox/outbox-storage";
 import { apiSettings } from "@/services/api";
@@ -99,6 +100,7 @@ export function runMemberSession(
     link.wake();
     stops.push(
       store.subscribe(onStoreChange),
+      startAnnouncer(store, timings),
       dispatch(addListener({ actionCreator: syncRequested, effect: onSyncRequested })),
       platform.watchNetwork(serverUrl, onNetwork),
       platform.watchForeground(onForeground),

@@ -1,5 +1,9 @@
-import { LoadingState } from "@/components/ui";
 import type { Area } from "@/core/navigation";
+import { useAppSelector } from "@/store/hooks";
+import { selectUnreadNotificationCount } from "@/store/notifications";
+import { NotificationBanner } from "./NotificationBanner";
+import { NotificationSettingsScreen } from "./NotificationSettingsScreen";
+import { NotificationsScreen } from "./NotificationsScreen";
 
 declare module "@/core/navigation/routes" {
   interface Routes {
@@ -10,11 +14,17 @@ declare module "@/core/navigation/routes" {
 
 export const notificationsArea: Area = {
   screens: {
-    Notifications: { component: LoadingState, path: "notifications", title: (t) => t("notifications") },
+    Notifications: {
+      component: NotificationsScreen,
+      path: "notifications",
+      title: (t) => t("notifications"),
+    },
     NotificationSettings: {
-      component: LoadingState,
+      component: NotificationSettingsScreen,
       path: "notifications/settings",
       title: (t) => t("notificationSettings", { ns: "profile" }),
     },
   },
+  useBadge: () => useAppSelector(selectUnreadNotificationCount),
+  Resident: NotificationBanner,
 };
