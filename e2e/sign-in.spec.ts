@@ -148,7 +148,7 @@ test("the web app starts with no server, signed in and in the chosen theme", asy
   const server = await startServer();
   const { ada } = await createOrganization(server);
   const page = await openApp(ada, { server, path: "profile", serviceWorkers: "allow" });
-  await page.getByRole("radio", { name: "Dark" }).click();
+  await page.getByRole("radio", { name: "Dark" }).press("Space");
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain("Test Kitchen");
   const filesToKeep = () =>
     page.evaluate(async () => {

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { makeStyles, radius, space, touchTarget } from "@/core/theme";
+import { makeStyles, radius, space, touchTarget, useLayout } from "@/core/theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
@@ -35,7 +35,7 @@ interface ChoiceProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** One choice among many, on a line that scrolls. */
+/** One choice among many, on a line that scrolls into the screen's side padding. */
 export function FilterChips<Value extends string>({
   label,
   options,
@@ -43,12 +43,14 @@ export function FilterChips<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  const { gutter } = useLayout();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
+      style={[styles.scroller, { marginHorizontal: -gutter }]}
+      contentContainerStyle={{ paddingHorizontal: gutter }}
     >
       <View role="radiogroup" aria-label={label} style={styles.chips}>
         {options.map((option) => (

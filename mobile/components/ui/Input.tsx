@@ -104,7 +104,7 @@ export function Input({ label, hint, error, ...props }: InputProps): ReactNode {
   );
 }
 
-interface SearchBoxProps extends Pick<TextInputProps, "autoFocus" | "onSubmitEditing"> {
+interface SearchBoxProps extends Pick<TextInputProps, "autoFocus" | "inputMode" | "onSubmitEditing"> {
   value: string;
   onChangeText: (text: string) => void;
   /** Also the placeholder. */

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import type { PressableProps, StyleProp, ViewStyle } from "react-native";
+import { Platform, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 import { useTheme } from "@/core/theme";
 
@@ -23,6 +23,14 @@ export function Touchable({
   ...props
 }: TouchableProps): ReactNode {
   const { colors } = useTheme();
+  // react-native-web presses on Space only for buttons, but keyboard users expect it of switches and choices too.
+  const webKeys = role !== "button" && {
+    onKeyDown(event: KeyboardEvent) {
+      if (event.key !== " " || event.target !== event.currentTarget || props.disabled) return;
+      event.preventDefault();
+      onPress?.();
+    },
+  };
   return (
     <TouchableRipple
       borderless
@@ -30,6 +38,7 @@ export function Touchable({
       rippleColor={colors.pressed}
       onPress={onPress && (() => void onPress())}
       onLongPress={onLongPress && (() => void onLongPress())}
+      {...(Platform.OS === "web" && webKeys)}
       {...props}
     >
       <>{children}</>

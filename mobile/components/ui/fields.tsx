@@ -68,7 +68,7 @@ export function PasswordField(props: TextFieldProps): ReactNode {
 }
 
 /** Arabic, Persian and Devanagari keypads type their own digits. */
-function withPlainDigits(text: string): string {
+export function withPlainDigits(text: string): string {
   return text
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/[\u0966-\u096f]/g, (digit) => String(digit.charCodeAt(0) - 0x966));

@@ -11,6 +11,7 @@ export {
   SwitchField,
   TextField,
   useBoundField,
+  withPlainDigits,
 } from "./fields";
 export { Form, SubmitButton, UnsavedGuard } from "./Form";
 export { Icon, IconTile, type IconName } from "./Icon";
