@@ -16,6 +16,13 @@ import { listOrders, presentOrder } from "./orders";
 
 export function createDepot(core: Core, uses: DepotUses): Subject {
   const context = { ...core, ...uses };
+  uses.translations.listNames("item", (orgId) =>
+    core.db
+      .selectFrom("items")
+      .select(["id", "orgId", "name", "nameLang"])
+      .where("orgId", "=", orgId)
+      .execute(),
+  );
   return {
     routes: [
       route("GET", "/depot/items", {

@@ -20,6 +20,9 @@ export async function serveMetrics(app: App, http: FastifyInstance, port: number
       },
     });
   gauge("messaging_sockets", "Sockets connected to this node", () => app.hub.socketCount);
+  gauge("messaging_translations_owed", "Translations waiting to be made, on all nodes", () =>
+    app.subjects.translations.backlog(),
+  );
 
   const requests = new Histogram({
     name: "messaging_http_request_seconds",
