@@ -19,7 +19,7 @@ const imagesPerStatement = 20;
  */
 export async function recordTables(sqlite: Queries): Promise<TableShape[]> {
   const { rows: tables } = await sql<{ name: string }>`
-    select name from sqlite_schema where type = 'table' and name not like 'sqlite%' and name not like 'search%' and name <> 'migrations' order by rowid
+    select name from sqlite_schema where type = 'table' and name not like 'sqlite%' and name not like '%search%' and name <> 'migrations' order by rowid
   `.execute(sqlite);
   const shapes: TableShape[] = [];
   for (const { name } of tables) {

@@ -12,9 +12,9 @@ import { useAllOrdersInfiniteQuery, useSettleOrderMutation } from "@/services/de
 export function OrderQueueScreen(): ReactNode {
   const { t } = useTranslation("depot");
   const format = useFormat();
-  const orders = useAllOrdersInfiniteQuery(status);
   const locations = useDirectory()?.locations;
   const [status, setStatus] = useState<OrderStatus>("placed");
+  const orders = useAllOrdersInfiniteQuery(status);
   const [settle, { isLoading }] = useSettleOrderMutation();
 
   async function cancel({ id, number, userName: name }: Order): Promise<void> {
