@@ -1,9 +1,8 @@
-import { fieldLimits, languageField, nameField, yup } from "./fields";
+import { languageField, nameField, yup } from "./fields";
 import { languageTagPattern } from "./language";
 
 export const translationLimits = {
   glossaryEntries: 2000,
-  glossaryTerm: fieldLimits.name,
   /** In one glossary entry, or one request to install. */
   languages: 80,
   trialText: 1000,
@@ -28,26 +27,24 @@ export interface GlossaryEntry extends GlossaryInput {
   id: string;
 }
 
-const termField = yup.string().trim().max(translationLimits.glossaryTerm);
-
 const wordingsField = yup.lazy((wordings: unknown) => {
   const languages = Object.keys(wordings ?? {}).filter((key) => languageTagPattern.test(key));
   return yup
     .object(
-      Object.fromEntries(languages.slice(0, translationLimits.languages).map((key) => [key, termField])),
+      Object.fromEntries(languages.slice(0, translationLimits.languages).map((key) => [key, nameField])),
     )
     .default(undefined);
 });
 
 export const glossaryChangeSchema = yup.object({
-  term: termField.min(1),
+  term: nameField.min(1),
   language: languageField.nullable(),
   /** A blank wording is no wording. */
   translations: wordingsField,
 });
 export type GlossaryChange = yup.InferType<typeof glossaryChangeSchema>;
 
-export const glossaryEntrySchema = glossaryChangeSchema.shape({ term: termField.required() });
+export const glossaryEntrySchema = glossaryChangeSchema.shape({ term: nameField.required() });
 
 /** Only `failed_checks` is final: the others are tried again once a model is there or the engine is back. */
 export type TranslationFailure = "no_model" | "engine_error" | "failed_checks";
@@ -74,12 +71,9 @@ export interface TranslatedName {
   translations: { language: string; text: string | null; corrected: boolean }[];
 }
 
-/** A blank name goes back to the automatic translation. */
-export const nameCorrectionSchema = yup.object({
-  language: languageField.required(),
-  name: nameField.defined(),
-});
-export type NameCorrection = yup.InferType<typeof nameCorrectionSchema>;
+/** By language. A blank name goes back to the automatic translation. */
+export const nameCorrectionsSchema = yup.object({ names: wordingsField });
+export type NameCorrections = yup.InferType<typeof nameCorrectionsSchema>;
 
 /** `one_way`: a model to English or from it, not both. `rough`: no model, but Apertium has a pair with a language in use. */
 export type LanguageSupport = "ready" | "one_way" | "rough" | "none";

@@ -5,7 +5,7 @@ import {
   glossaryEntrySchema,
   pageQuerySchema,
   translationLimits,
-  yup,
+  nameField,
   type GlossaryChange,
   type GlossaryEntry,
 } from "@business-messaging/contract";
@@ -30,9 +30,9 @@ function toRow(
   const own = language ? baseLanguage(language) : "";
   const wordings = Object.entries(translations)
     .map(([tag, wording]) => [baseLanguage(tag), wording] as const)
-    .filter(([tag, wording]) => wording && tag !== own);
+    .filter(([tag, wording]) => own && wording && tag !== own);
   if (own && wordings.length === 0) throw new Refusal("term_needs_translation", { field: "translations" });
-  if (!own && wordings.length > 0) throw new Refusal("required", { field: "language" });
+
   return {
     id,
     orgId,
@@ -82,7 +82,7 @@ export function glossaryRoutes({ db, transact }: Core): Route[] {
   return [
     route("GET", "/admin/glossary", {
       access: "admin",
-      query: pageQuerySchema.shape({ q: yup.string().max(translationLimits.glossaryTerm) }),
+      query: pageQuerySchema.shape({ q: nameField }),
       async handle({ caller, query: { cursor, limit, q = "" } }) {
         const after = readCursor(cursor, ["string", "string"]);
         const rows = await db
@@ -111,6 +111,8 @@ export function glossaryRoutes({ db, transact }: Core): Route[] {
       body: glossaryEntrySchema,
       handle: ({ caller: { user }, body }) =>
         transact(async (tx) => {
+          if (body.language === undefined && Object.values(body.translations ?? {}).some(Boolean))
+            throw new Refusal("required", { field: "language" });
           const { count } = await tx.db
             .selectFrom("glossary")
             .select((row) => row.fn.countAll<number>().as("count"))
@@ -128,8 +130,8 @@ export function glossaryRoutes({ db, transact }: Core): Route[] {
       handle: ({ caller: { user }, params: { id }, body }) =>
         transact(async (tx) => {
           const before = toGlossaryEntry(await removeEntry(tx, user.orgId, id));
-          const kept = body.language === null ? { term: before.term } : before;
-          return insertEntry(tx, toRow(id, user.orgId, { ...kept, ...body }));
+
+          return insertEntry(tx, toRow(id, user.orgId, { ...before, ...body }));
         }),
     }),
 

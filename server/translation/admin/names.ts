@@ -1,13 +1,14 @@
 import {
   baseLanguage,
   foldText,
-  nameCorrectionSchema,
+  nameCorrectionsSchema,
   nameField,
   pageQuerySchema,
   type NameKind,
   type TranslatedName,
 } from "@business-messaging/contract";
 import type { Core } from "../../core";
+import type { Queries } from "../../db/tables";
 import { route, type Route } from "../../http/route";
 import { pageOf, readCursor } from "../../platform/paging";
 import { found, Refusal } from "../../platform/refusal";
@@ -25,6 +26,34 @@ declare module "../../db/bus" {
 export type NameSources = Map<NameKind, (orgId: string) => Promise<TypedName[]>>;
 
 type ListedName = TypedName & { kind: NameKind; sortKey: string };
+
+async function correctName(
+  db: Queries,
+  record: TypedName,
+  language: string,
+  name: string | undefined,
+  now: number,
+): Promise<void> {
+  if (!name) {
+    await db
+      .deleteFrom("translations")
+      .where("textId", "=", record.id)
+      .where("language", "=", language)
+      .execute();
+    return;
+  }
+  await db
+    .insertInto("translations")
+    .values({
+      ...owedRow(nameText(record), language, now),
+      text: name,
+      corrected: 1,
+      source: null,
+      dueAt: null,
+    })
+    .onConflict((conflict) => conflict.columns(["textId", "language"]).doUpdateSet(replaceRow))
+    .execute();
+}
 
 export function nameRoutes({ db, transact, clock }: Core, texts: StoredTexts, sources: NameSources): Route[] {
   async function allNames({ structure, organization }: Roster): Promise<ListedName[]> {
@@ -94,32 +123,18 @@ export function nameRoutes({ db, transact, clock }: Core, texts: StoredTexts, so
 
     route("PATCH", "/admin/translation/names/:id", {
       access: "admin",
-      body: nameCorrectionSchema,
+      body: nameCorrectionsSchema,
       async handle({ caller: { roster }, params, body }) {
         const record = found((await allNames(roster)).find(({ id }) => id === params.id));
-        const language = baseLanguage(body.language);
-        if (language === record.nameLang) throw new Refusal("invalid", { field: "language" });
+        const corrections = Object.entries(body.names ?? {}).map(
+          ([tag, name]) => [baseLanguage(tag), name] as const,
+        );
+        const languages = corrections.map(([language]) => language);
+        if (languages.includes(record.nameLang)) throw new Refusal("invalid", { field: "names" });
         await transact(async (tx) => {
-          if (body.name) {
-            await tx.db
-              .insertInto("translations")
-              .values({
-                ...owedRow(nameText(record), language, clock.now()),
-                text: body.name,
-                corrected: 1,
-                source: null,
-                dueAt: null,
-              })
-              .onConflict((conflict) => conflict.columns(["textId", "language"]).doUpdateSet(replaceRow))
-              .execute();
-          } else {
-            await tx.db
-              .deleteFrom("translations")
-              .where("textId", "=", record.id)
-              .where("language", "=", language)
-              .execute();
-          }
-          tx.publish({ type: "names.translated", orgId: record.orgId, languages: [language] });
+          for (const [language, name] of corrections)
+            await correctName(tx.db, record, language, name, clock.now());
+          tx.publish({ type: "names.translated", orgId: record.orgId, languages });
         });
         return (await withTranslations(roster, [record]))[0];
       },

@@ -1,105 +1,81 @@
-import { nameField, yup, type TranslatedName } from "@business-messaging/contract";
-import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import {
-  Card,
-  Form,
-  ListRow,
-  QueryList,
-  SearchBox,
-  Sheet,
-  SubmitButton,
-  Text,
-  TextField,
-  toast,
-} from "@/components/ui";
+  nameCorrectionsSchema,
+  type NameCorrections,
+  type TranslatedName,
+} from "@business-messaging/contract";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { RecordsPage } from "@/components/admin";
+import { Text } from "@/components/ui";
+import { changedFields } from "@/core/admin/changed-fields";
 import { languageName } from "@/core/i18n";
-import { useDebounced } from "@/hooks/useDebounced";
-import { translationApi } from "@/services/translation";
+import { adminApi, adminTags } from "@/services/admin";
+import { useAppDispatch } from "@/store/hooks";
+import { useWordingsText } from "./useWordingsText";
+
+const url = "/admin/translation/names";
 
 /** Names are translated as they are first read, so some arrive just after the list does. */
-const refreshMs = 4000;
-
-function NameSheet({ record, onClose }: { record: TranslatedName; onClose: () => void }): ReactNode {
-  const { t } = useTranslation(["translation", "common"]);
-  const [correct] = translationApi.useCorrectNameMutation();
-  const { id, name, translations } = record;
-  const before = Object.fromEntries(translations.map(({ language, text }) => [language, text ?? ""]));
-
-  async function save(names: Record<string, string | undefined>): Promise<void> {
-    for (const [language, corrected = ""] of Object.entries(names)) {
-      if (corrected !== before[language]) await correct({ id, language, name: corrected }).unwrap();
-    }
-    onClose();
-    toast(t("common:saved"));
-  }
-
-  return (
-    <Sheet visible title={name} onClose={onClose}>
-      {translations.length === 0 ? (
-        <Text color="muted">{t("names.oneLanguage")}</Text>
-      ) : (
-        <Form
-          schema={yup.object(Object.fromEntries(translations.map(({ language }) => [language, nameField])))}
-          initialValues={before}
-          onSubmit={save}
-        >
-          {translations.map(({ language, text, corrected }) => (
-            <TextField
-              key={language}
-              name={language}
-              label={languageName(language)}
-              hint={t(corrected ? "names.corrected" : text ? "names.automatic" : "names.untranslated")}
-            />
-          ))}
-          <SubmitButton label={t("common:actions.save")} />
-        </Form>
-      )}
-    </Sheet>
+function useLateTranslations(): void {
+  const dispatch = useAppDispatch();
+  useFocusEffect(
+    useCallback(() => {
+      const timers = [1500, 6000].map((delay) =>
+        setTimeout(() => dispatch(adminApi.util.invalidateTags([...adminTags])), delay),
+      );
+      return () => timers.forEach(clearTimeout);
+    }, [dispatch]),
   );
 }
 
+function namesOf(record: TranslatedName | null): Record<string, string> {
+  return Object.fromEntries(record?.translations.map(({ language, text }) => [language, text ?? ""]) ?? []);
+}
+
 export function NamesScreen(): ReactNode {
-  const { t } = useTranslation(["translation", "common"]);
-  const [search, setSearch] = useState("");
-  const [editing, setEditing] = useState<TranslatedName>();
-  const query = translationApi.useTranslatedNamesInfiniteQuery(useDebounced(search.trim()), {
-    pollingInterval: refreshMs,
-  });
-
-  const describe = ({ translations }: TranslatedName): string =>
-    translations
-      .map(({ language, text }) =>
-        t("common:labelWithValue", { label: languageName(language), value: text ?? t("names.untranslated") }),
-      )
-      .join("\n");
-
+  const { t } = useTranslation("translation");
+  const wordingsText = useWordingsText();
+  const [save] = adminApi.useSaveAdminRecordMutation();
+  useLateTranslations();
   return (
-    <>
-      <QueryList
-        query={query}
-        header={<SearchBox value={search} onChangeText={setSearch} />}
-        renderItem={(record) => (
-          <Card flush>
-            <ListRow
-              title={record.name}
-              subtitle={describe(record)}
-              value={t(`names.kinds.${record.kind}`)}
-              onPress={() => setEditing(record)}
-            />
-          </Card>
-        )}
-        empty={
-          search
-            ? {
-                icon: "search-outline",
-                title: t("common:picker.noMatches"),
-                hint: t("common:picker.noMatchesHint"),
-              }
-            : { icon: "pricetags-outline", title: t("names.empty"), hint: t("names.emptyHint") }
-        }
-      />
-      {editing && <NameSheet record={editing} onClose={() => setEditing(undefined)} />}
-    </>
+    <RecordsPage<TranslatedName, NameCorrections>
+      url={url}
+      empty={{ icon: "pricetags-outline", title: t("names.empty"), hint: t("names.emptyHint") }}
+      columns={[
+        { label: t("names.name"), text: ({ name }) => name },
+        {
+          label: t("names.translations"),
+          text: ({ translations }) =>
+            wordingsText(
+              translations.map(({ language, text }) => [language, text ?? t("names.untranslated")]),
+            ),
+          share: 3,
+        },
+      ]}
+      status={({ kind }) => ({ label: t(`names.kinds.${kind}`) })}
+      editor={{
+        schema: nameCorrectionsSchema,
+        valuesOf: (record) => ({ names: namesOf(record) }),
+        fields: (record) =>
+          record?.translations.length
+            ? record.translations.map(({ language, text, corrected }) => ({
+                kind: "text",
+                name: `names.${language}`,
+                label: languageName(language),
+                hint: t(corrected ? "names.corrected" : text ? "names.automatic" : "names.untranslated"),
+              }))
+            : [
+                {
+                  kind: "custom",
+                  name: "names",
+                  element: <Text color="muted">{t("names.oneLanguage")}</Text>,
+                },
+              ],
+        // What the admin left as it was stays automatic.
+        save: ({ names = {} }, record) =>
+          save({ url, id: record?.id, values: { names: changedFields(names, namesOf(record)) } }).unwrap(),
+      }}
+    />
   );
 }

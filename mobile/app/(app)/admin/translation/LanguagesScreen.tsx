@@ -4,11 +4,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card, ListRow, Pill, QueryView, RowGroup, Screen, Section } from "@/components/ui";
 import { languageName, useFormat } from "@/core/i18n";
-import { navigate } from "@/core/navigation";
 import { useTranslationStatus } from "@/hooks/useTranslationStatus";
 import { StaffLanguages } from "./StaffLanguages";
 import { languagesInUse, supportOf, supportTones } from "./support";
-import { TrialCard } from "./TrialCard";
+import { TrialForm } from "./TrialForm";
 
 const failureKinds = ["no_model", "engine_error", "failed_checks"] as const;
 
@@ -32,7 +31,7 @@ function LanguageRow({ use, support }: { use: LanguageUse; support: LanguageSupp
   );
 }
 
-export function TranslationScreen(): ReactNode {
+export function LanguagesScreen(): ReactNode {
   const { t } = useTranslation("translation");
   const query = useTranslationStatus();
   return (
@@ -50,26 +49,10 @@ export function TranslationScreen(): ReactNode {
                 <StaffLanguages />
               </Card>
             </Section>
-            <Section title={t("wording")}>
-              <RowGroup>
-                <ListRow
-                  icon="book-outline"
-                  tone="violet"
-                  title={t("glossary.title")}
-                  subtitle={t("glossary.summary")}
-                  onPress={() => navigate("AdminGlossary")}
-                />
-                <ListRow
-                  icon="pricetags-outline"
-                  tone="blue"
-                  title={t("names.title")}
-                  subtitle={t("names.summary")}
-                  onPress={() => navigate("AdminTranslatedNames")}
-                />
-              </RowGroup>
-            </Section>
             <Section title={t("trial.title")}>
-              <TrialCard languages={languagesInUse(status)} />
+              <Card>
+                <TrialForm languages={languagesInUse(status)} />
+              </Card>
             </Section>
           </>
         )}

@@ -2,19 +2,19 @@ import { translationTrialSchema } from "@business-messaging/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Card, Form, Notice, PickerField, Pill, Row, SubmitButton, Text, TextField } from "@/components/ui";
+import { Form, Notice, PickerField, Pill, Row, SubmitButton, Text, TextField } from "@/components/ui";
 import { languageOptions } from "@/core/i18n";
 import { makeStyles, radius, space } from "@/core/theme";
 import { translationApi } from "@/services/translation";
 
 /** Shows what readers would get, glossary and checks included. */
-export function TrialCard({ languages }: { languages: string[] }): ReactNode {
+export function TrialForm({ languages }: { languages: string[] }): ReactNode {
   const { t } = useTranslation("translation");
   const styles = useStyles();
   const [translate, { data: outcome }] = translationApi.useTryTranslationMutation();
   const [to = "en", from = to === "en" ? "es" : "en"] = languages;
   return (
-    <Card>
+    <>
       <Form
         guard={false}
         schema={translationTrialSchema}
@@ -44,7 +44,7 @@ export function TrialCard({ languages }: { languages: string[] }): ReactNode {
           )}
         </View>
       )}
-    </Card>
+    </>
   );
 }
 
