@@ -80,6 +80,8 @@ export interface Chat {
     thread: { orgId: string; requesterId: string; departmentId: string },
   ): Promise<string>;
   moveThread(tx: Transaction, channelId: string, departmentId: string): Promise<void>;
+  /** Runs ahead of a socket's send to a ticket's thread, in its transaction, for locks that come before the conversation's. */
+  beforeThreadReply(hook: (tx: Transaction, sender: Caller) => Promise<void>): void;
   /** Runs in the transaction of a socket's new send to a ticket's thread. A Refusal rejects that send alone. */
   onThreadReply(hook: ThreadReplyHook): void;
   /** A command is never posted. A Refusal becomes `message.rejected`. */

@@ -1,5 +1,4 @@
 import type { Core } from "../core";
-import type { Subject } from "../http/route";
 import { byId } from "../platform/collections";
 import { followTranslations } from "./changes";
 import { summarize } from "./channels";
@@ -13,16 +12,19 @@ import { findVisible } from "./message-rows";
 import { postSystemLines } from "./posting";
 import { presentTo } from "./present";
 import { chatRoutes } from "./routes";
+import { createSearch, type Search } from "./search";
 import { createSending } from "./sending";
 
-export function createChat(core: Core, uses: ChatUses): Chat & ChatInbox & Subject {
+export function createChat(core: Core, uses: ChatUses): Chat & ChatInbox & Search {
   const context: ChatContext = { ...core, ...uses };
   const markRead = createMarkRead(context);
+  const search = createSearch(context);
   deliverLive(context);
   uses.translations.onSettled("message", (tx, settled) => followTranslations(context, tx, settled));
 
   return {
-    routes: chatRoutes(context, markRead),
+    ...search,
+    routes: [...chatRoutes(context, markRead), ...search.routes],
     ...createSending(context),
     markRead,
     postSystemLines: (tx, drafts) => postSystemLines(context, tx, drafts),
@@ -30,11 +32,20 @@ export function createChat(core: Core, uses: ChatUses): Chat & ChatInbox & Subje
     summarize: (reader, channelIds) => summarize(context, reader, channelIds),
     async readMessages(reader, messageIds) {
       const visible = await findVisible(core.db, reader, messageIds);
-      return byId(await presentTo(context, reader, visible.map(({ row }) => row)));
+      return byId(
+        await presentTo(
+          context,
+          reader,
+          visible.map(({ row }) => row),
+        ),
+      );
     },
     async openThread(tx, { orgId, requesterId, departmentId }) {
       const thread = newThread(orgId, requesterId, departmentId);
-      await tx.db.insertInto("conversations").values({ ...thread, clock: 0 }).execute();
+      await tx.db
+        .insertInto("conversations")
+        .values({ ...thread, clock: 0 })
+        .execute();
       return thread.id;
     },
     async moveThread(tx, channelId, departmentId) {

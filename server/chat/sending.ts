@@ -19,8 +19,11 @@ interface Run extends Identity {
 const sendsPerCommit = 500;
 
 /** Routes a socket's sends: ordinary ones share a commit, while commands and replies to tickets each run alone. */
-export function createSending(context: ChatContext): Pick<Chat & ChatInbox, "send" | "post" | "onCommand" | "onThreadReply"> {
+export function createSending(
+  context: ChatContext,
+): Pick<Chat & ChatInbox, "send" | "post" | "onCommand" | "beforeThreadReply" | "onThreadReply"> {
   const commands = new Map<CommandName, CommandHandler>();
+  const threadPreludes: Parameters<Chat["beforeThreadReply"]>[0][] = [];
   const threadHooks: ThreadReplyHook[] = [];
 
   async function postRuns(tx: Transaction, runs: Run[]): Promise<SendOutcome[][]> {
@@ -63,6 +66,7 @@ export function createSending(context: ChatContext): Pick<Chat & ChatInbox, "sen
     }
     return context.transact(async (tx) => {
       const sender = callerIn(await context.rosters.current(orgId, tx), userId);
+      for (const prelude of threadPreludes) await prelude(tx, sender);
       const reply = await post(tx, sender, request);
       if (!reply.duplicate) for (const hook of threadHooks) await hook(tx, sender, reply);
       return reply;
@@ -72,10 +76,12 @@ export function createSending(context: ChatContext): Pick<Chat & ChatInbox, "sen
   return {
     post,
     onCommand: (name, handler) => void commands.set(name, handler),
+    beforeThreadReply: (hook) => void threadPreludes.push(hook),
     onThreadReply: (hook) => void threadHooks.push(hook),
     async send(sender, requests) {
       const end = requests.findIndex(({ body, channelId }) => isThreadId(channelId) || parseCommand(body));
-      if (end !== 0) return commitTogether({ ...sender, requests: end < 0 ? requests : requests.slice(0, end) });
+      if (end !== 0)
+        return commitTogether({ ...sender, requests: end < 0 ? requests : requests.slice(0, end) });
       try {
         return [await runAlone(sender, requests[0])];
       } catch (error) {

@@ -21,12 +21,18 @@ export interface Access {
 
 export function accessOf({ user, roster }: Caller, conversation: Conversation | undefined): Access | null {
   if (!conversation || !mayOpen(roster, conversation, user)) return null;
-  return { userId: user.id, channelId: conversation.id, seesInternal: toFlag(seesInternal(conversation, user)) };
+  return {
+    userId: user.id,
+    channelId: conversation.id,
+    seesInternal: toFlag(seesInternal(conversation, user)),
+  };
 }
 
 function mayOpen(roster: Roster, conversation: Conversation, user: Member): boolean {
   const channel = roster.structure.channels.get(conversation.id);
-  return channel ? roster.isInChannel(channel, user) : membersOf(roster, conversation).some(({ id }) => id === user.id);
+  return channel
+    ? roster.isInChannel(channel, user)
+    : membersOf(roster, conversation).some(({ id }) => id === user.id);
 }
 
 function seesInternal({ kind, firstUserId: requesterId }: Conversation, user: Member): boolean {
@@ -42,7 +48,11 @@ export function membersOf(roster: Roster, conversation: Conversation): readonly 
   }
   if (kind === "dm") return roster.activeAmong([firstUserId!, secondUserId!]);
   return [
-    ...new Set([...roster.activeAmong([firstUserId!]), ...roster.activeAgents(departmentId!), ...roster.activeAdmins]),
+    ...new Set([
+      ...roster.activeAmong([firstUserId!]),
+      ...roster.activeAgents(departmentId!),
+      ...roster.activeAdmins,
+    ]),
   ];
 }
 
@@ -68,6 +78,24 @@ export function visibleTo({ userId, seesInternal }: Reader): RawBuilder<boolean>
   return sql`(messages.internal <= ${seesInternal} and (messages."audienceId" is null or (
     select 1 from recipients where recipients."messageId" = messages."audienceId" and recipients."userId" = ${userId}
   ) = 1))`;
+}
+
+/** `visibleTo` across conversations, for a query that joins `conversations` and has only ones that the reader may be in. */
+export function visibleAnywhereTo({ user, roster }: Caller): RawBuilder<boolean> {
+  const isOthersThread = sql`(conversations.kind = 'ticket' and conversations."firstUserId" <> ${user.id})`;
+  const departmentIds = departmentsOf(roster, user);
+  const worksOnIt = user.isAdmin
+    ? sql`true`
+    : sql`conversations."departmentId" in (${sql.join(["", ...departmentIds])})`;
+  const seesInternal = sql`case when ${isOthersThread} then 1 else 0 end`;
+  return sql`((not ${isOthersThread} or ${worksOnIt}) and ${visibleTo({ userId: user.id, seesInternal })})`;
+}
+
+/** The departments whose tickets a user works on as an agent. */
+export function departmentsOf(roster: Roster, user: Member): string[] {
+  return [...roster.structure.departments.values()]
+    .filter(({ agentIds }) => agentIds.includes(user.id))
+    .map(({ id }) => id);
 }
 
 /** `visibleTo` for the reader on each row of `given`. */
@@ -111,7 +139,10 @@ export function byLanguage(users: readonly Member[]): ReadonlyMap<string, readon
   if (!groups) {
     groups = new Map();
     for (const [language, readers] of groupBy(users, (user) => user.readsLanguage))
-      groups.set(language, readers.map(({ id }) => id));
+      groups.set(
+        language,
+        readers.map(({ id }) => id),
+      );
     languageGroups.set(users, groups);
   }
   return groups;

@@ -1,0 +1,71 @@
+import { foldText } from "@business-messaging/contract";
+import type { Caller } from "../../http/route";
+import type { Conversation } from "../conversations";
+import { departmentsOf } from "../visibility";
+
+export interface SearchTerms {
+  /** All must be in a message. */
+  words: string[];
+  /** So must a word that starts with this. */
+  prefix?: string;
+  /** It must be filed under one of these. */
+  scopes: string[];
+}
+
+const maxWordLength = 40;
+const minPrefixLength = 3;
+const maxQueryWords = 16;
+
+// Scripts that put no spaces between words are indexed by single characters and by pairs.
+const unspaced = String.raw`\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Thai}\p{Script=Lao}\p{Script=Khmer}\p{Script=Myanmar}ー`;
+const runs = new RegExp(
+  String.raw`([${unspaced}]+)|(?:(?![${unspaced}])[\p{L}\p{N}])(?:(?![${unspaced}])[\p{L}\p{N}\p{M}])*`,
+  "gu",
+);
+
+const runsOf = (text: string): RegExpExecArray[] => [...foldText(text).normalize("NFC").matchAll(runs)];
+const pairsOf = (characters: string[]): string[] =>
+  characters.slice(1).map((second, index) => characters[index] + second);
+const shortened = (word: string): string =>
+  word.length > maxWordLength ? [...word].slice(0, maxWordLength).join("") : word;
+
+export function wordsToIndex(texts: readonly string[]): string[] {
+  const words = new Set<string>();
+  for (const [run, isUnspaced] of runsOf(texts.join(" "))) {
+    if (isUnspaced) for (const term of [...run, ...pairsOf([...run])]) words.add(term);
+    else words.add(shortened(run));
+  }
+  return [...words];
+}
+
+export function wordsToFind(query: string): Omit<SearchTerms, "scopes"> {
+  const found = runsOf(query);
+  const last = found.at(-1);
+  const isUnfinished = last && !last[1] && last[0].length >= minPrefixLength;
+  const words = (isUnfinished ? found.slice(0, -1) : found).flatMap(([run, isUnspaced]) =>
+    isUnspaced && [...run].length > 1 ? pairsOf([...run]) : shortened(run),
+  );
+  return {
+    words: [...new Set(words)].slice(0, maxQueryWords),
+    prefix: isUnfinished ? shortened(last[0]) : undefined,
+  };
+}
+
+// Scopes are terms that no text can hold. They let the index pass over conversations that the searcher is not in.
+const scope = (id: string): string => `§${id.replaceAll("-", "")}`;
+
+export function scopesOfConversation({ id, orgId, kind, firstUserId, secondUserId }: Conversation): string[] {
+  if (kind === "channel") return [scope(id)];
+  // Threads are filed under their organization, since their department can change.
+  return [id, firstUserId!, secondUserId ?? orgId].map(scope);
+}
+
+export function scopesOfSearcher({ user, roster }: Caller, channelId?: string): string[] {
+  if (channelId) return [scope(channelId)];
+  const worksOnTickets = user.isAdmin || departmentsOf(roster, user).length > 0;
+  return [
+    user.id,
+    ...(worksOnTickets ? [user.orgId] : []),
+    ...roster.channelsOf(user).map(({ id }) => id),
+  ].map(scope);
+}
