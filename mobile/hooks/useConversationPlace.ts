@@ -33,9 +33,8 @@ export function useConversationPlace(
 
   if (firstUnreadId !== knownUnreadId) {
     setKnownUnreadId(firstUnreadId);
-    // The line also moves up when an older page turns out to begin with unread messages.
-    const isFollowing = isAtEnd || (knownUnreadId !== undefined && start.startId === knownUnreadId);
-    if (firstUnreadId && isFollowing && !(askedId && start.visit === 0))
+
+    if (firstUnreadId && isAtEnd && !(askedId && start.visit === 0))
       setStart({ visit: start.visit + 1, startId: firstUnreadId });
   }
 

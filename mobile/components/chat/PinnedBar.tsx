@@ -20,7 +20,7 @@ export function PinnedBar({ messages }: { messages: readonly Message[] }): React
   return (
     <View testID="pinned" style={styles.bar}>
       <Touchable accessibilityHint={t("message.goTo")} onPress={() => jumpTo(message.id)} style={styles.link}>
-        <Icon name="pin" color="accent" />
+        <Icon name="megaphone" color="accent" />
         <View style={styles.words}>
           <Text variant="caption" color="accent" numberOfLines={1} style={styles.title}>
             {messages.length > 1

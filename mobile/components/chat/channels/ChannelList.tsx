@@ -12,12 +12,9 @@ import {
   Row,
   Text,
   toastError,
-  type Option,
 } from "@/components/ui";
 import { makeStyles, space } from "@/core/theme";
-import { useMe } from "@/hooks/useMe";
-import { useWording } from "@/hooks/useWording";
-import { searchPeople } from "@/services/directory";
+import { usePeopleSearch } from "@/hooks/usePeopleSearch";
 import { selectChannels, selectChannelsLoaded } from "@/store/channels";
 import { selectSyncFailure, syncRequested } from "@/store/connection";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -38,8 +35,7 @@ export function ChannelList({ openId, onOpen }: ChannelListProps): ReactNode {
   const { t } = useTranslation(["chat", "common"]);
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const myId = useMe().id;
-  const wording = useWording();
+  const findPeople = usePeopleSearch({ withoutMe: true });
   const channels = useAppSelector(selectChannels);
   const isLoaded = useAppSelector(selectChannelsLoaded);
   const failure = useAppSelector(selectSyncFailure);
@@ -51,18 +47,6 @@ export function ChannelList({ openId, onOpen }: ChannelListProps): ReactNode {
     if (filter === "unread") return unreadCount > 0 || id === openId;
     return filter === "all" || (kind === "dm") === (filter === "people");
   });
-
-  async function findPeople(q: string): Promise<Option[]> {
-    const people = await searchPeople({ q });
-    return people
-      .filter(({ id }) => id !== myId)
-      .map((person) => ({
-        value: person.id,
-        label: person.displayName,
-        description: wording.position(person),
-        avatar: true,
-      }));
-  }
 
   function whenEmpty(): ReactNode {
     if (!isLoaded) return failure ? <ErrorState error={failure} onRetry={refresh} /> : <LoadingState />;

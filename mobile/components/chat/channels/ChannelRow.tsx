@@ -89,7 +89,7 @@ export const ChannelRow = memo(function ChannelRow({ channel, isOpen, onOpen }: 
           >
             {preview.text}
           </Text>
-          {awaitsConfirmation && <Icon name="pin" size={16} color="accent" />}
+          {awaitsConfirmation && <Icon name="megaphone" size={16} color="accent" />}
           {isMuted && <Icon name="notifications-off" size={15} />}
           <Badge testID="unread-count" count={unreadCount} />
         </Row>

@@ -1,17 +1,16 @@
 import type { Message } from "@business-messaging/contract";
-import { useCallback, useMemo, type ReactElement, type ReactNode } from "react";
+import { useCallback, useEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 import { Button, EmptyState, ErrorState, IconButton, LoadingState } from "@/components/ui";
 import { makeStyles, radius, space } from "@/core/theme";
+import { useConversationItems } from "@/hooks/useConversationItems";
 import type { ConversationPlace } from "@/hooks/useConversationPlace";
 import { markRead } from "@/store/channels";
 import { loadLatest, loadNewer, loadOlder } from "@/store/history";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectHistory } from "@/store/messages";
-import { selectOutbox } from "@/store/outbox";
-import { selectCommandResults } from "@/store/rows";
 import { Announcer } from "./Announcer";
 import { MessageList } from "./MessageList";
 
@@ -41,18 +40,21 @@ export function History({
   const { loaded, hasOlder, hasNewer, loading, failure } = useAppSelector((state) =>
     selectHistory(state, channelId),
   );
-  const outbox = useAppSelector((state) => selectOutbox(state, channelId));
-  const results = useAppSelector((state) => selectCommandResults(state, channelId));
-  const items = useMemo(
-    () => (hasNewer ? messages : [...messages, ...results, ...outbox]),
-    [hasNewer, messages, results, outbox],
-  );
+  const items = useConversationItems(channelId, messages, hasNewer);
   const markSeen = useCallback(
     (message: Message) => void (isWatching && dispatch(markRead(message))),
     [dispatch, isWatching],
   );
   const hasFailed = Boolean(failure) && !loading;
 
+  // Showing a page that begins among the unread would mark as read all those above it.
+  const seeksFirstUnread = hasOlder && !failure && firstUnreadId === messages[0]?.id;
+
+  useEffect(() => {
+    if (seeksFirstUnread && !loading) void dispatch(loadOlder(channelId));
+  }, [dispatch, channelId, seeksFirstUnread, loading]);
+
+  if (seeksFirstUnread) return <LoadingState />;
   if (items.length === 0) {
     return (
       <ScrollView contentContainerStyle={styles.grow} keyboardShouldPersistTaps="handled">

@@ -41,7 +41,7 @@ export const ItemRow = memo(function ItemRow({
   const format = useFormat();
   const time = timeOf(item);
   return (
-    <View style={styles.column}>
+    <View role="article" style={styles.column}>
       {startsDay && time !== undefined && (
         <Text variant="caption" color="muted" align="center" role="heading" aria-level={2} style={styles.day}>
           {format.day(time)}

@@ -1,6 +1,6 @@
 import type { Message } from "@business-messaging/contract";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useCallback, useRef, type ReactElement, type ReactNode } from "react";
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { space } from "@/core/theme";
 import { useListEnd } from "@/hooks/useListEnd";
@@ -8,6 +8,7 @@ import { useMe } from "@/hooks/useMe";
 import { useSettledCall } from "@/hooks/useSettledCall";
 import { ItemRow } from "./ItemRow";
 import { isMessage, keyOf, placementOf, type Item } from "./items";
+import { restoreReadingOrder } from "./reading-order";
 
 interface MessageListProps {
   items: readonly Item[];
@@ -36,13 +37,16 @@ export function MessageList(props: MessageListProps): ReactNode {
   const myId = useMe().id;
   const listRef = useRef<FlashListRef<Item>>(null);
   const end = useListEnd(listRef, { startsAtEnd: !startId, followsEnd, onAtEndChange });
+  // FlashList first draws only from the starting row on. A second pass adds those above, which a list too short to scroll would never get.
+  const [isLaidOut, setLaidOut] = useState(false);
   const keyExtractor = useCallback((item: Item) => keyOf(item, myId), [myId]);
   const startIndex = startId ? items.findIndex((item) => isMessage(item) && item.id === startId) : -1;
 
-  const reportSeen = useSettledCall(
+  const onSettled = useSettledCall(
     () => {
       const list = listRef.current;
       if (!list) return;
+      restoreReadingOrder(list);
       const bottom =
         list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset() + list.getWindowSize().height;
       for (let index = list.computeVisibleIndices().endIndex; index >= 0; index--) {
@@ -73,6 +77,7 @@ export function MessageList(props: MessageListProps): ReactNode {
       ref={listRef}
       testID="message-list"
       data={items}
+      extraData={isLaidOut}
       keyExtractor={keyExtractor}
       renderItem={renderItem}
       initialScrollIndex={startIndex >= 0 ? startIndex : undefined}
@@ -88,12 +93,13 @@ export function MessageList(props: MessageListProps): ReactNode {
       onEndReached={props.onEndReached}
       onContentSizeChange={end.keep}
       onCommitLayoutEffect={() => {
+        setLaidOut(true);
         end.afterLayout();
-        reportSeen();
+        onSettled();
       }}
       onScroll={(event) => {
         end.track(event.nativeEvent);
-        reportSeen();
+        onSettled();
       }}
     />
   );

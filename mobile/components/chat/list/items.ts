@@ -3,7 +3,7 @@ import { isSameDay } from "date-fns/isSameDay";
 import type { OutboxEntry } from "@/store/outbox";
 import type { CommandResult } from "@/store/rows";
 
-/** One row of a conversation: stored messages, then command results, then what is still being sent. */
+/** One row of a conversation. */
 export type Item = Message | CommandResult | OutboxEntry;
 
 export function isMessage(item: Item): item is Message {

@@ -103,7 +103,7 @@ const useStyles = makeStyles(({ colors, tones }) => ({
   atEnd: { alignItems: "flex-end" },
   withActions: { flexDirection: "row", alignSelf: "stretch" },
   reversed: { flexDirection: "row-reverse" },
-  side: { width: touchTarget, justifyContent: "center" },
+  side: { width: touchTarget, justifyContent: "center", marginVertical: -space.xs },
   more: {
     width: touchTarget,
     height: touchTarget,

@@ -26,7 +26,7 @@ function lookOf(message: Message, isOwn: boolean): BubbleLook {
   return message.targetRoleIds && !message.inheritsAudience ? "targeted" : "other";
 }
 
-export function Stamp({ text, color }: { text: string; color: ColorName }): ReactNode {
+function Stamp({ text, color }: { text: string; color: ColorName }): ReactNode {
   return (
     <Text variant="tiny" color={color} style={styles.stamp}>
       {text}

@@ -15,6 +15,7 @@ import { Bubble } from "./Bubble";
 import { Footnote } from "./Footnote";
 import { QuoteBlock } from "./QuoteBlock";
 import { RichText } from "./RichText";
+import { TextWithTail } from "./TranslatedText";
 
 /** The reader's own message before the server has stored it, or after the server refused it. */
 export function OutgoingBubble({
@@ -39,19 +40,26 @@ export function OutgoingBubble({
     >
       {entry.targetRoleIds && <AudienceLine target={entry} isOnAccent={!isRefused} />}
       {quoted && <QuoteBlock quote={quoted} isOnAccent={!isRefused} />}
-      <RichText text={entry.body} color={isRefused ? "text" : "onAccent"} />
       {isRefused ? (
-        <View accessible role="alert">
-          <Footnote strong icon="alert-circle" color="danger" text={errorText(entry.failure)} />
-        </View>
+        <>
+          <RichText text={entry.body} />
+          <View accessible role="alert">
+            <Footnote strong icon="alert-circle" color="danger" text={errorText(entry.failure)} />
+          </View>
+        </>
       ) : (
-        <View testID="queued" style={styles.clock}>
-          <Footnote
-            icon="time-outline"
-            color="onAccent"
-            text={t(isOnline ? "outgoing.sending" : "outgoing.queued")}
-          />
-        </View>
+        <TextWithTail
+          text={<RichText text={entry.body} color="onAccent" />}
+          tail={
+            <View testID="queued" style={styles.clock}>
+              <Footnote
+                icon="time-outline"
+                color="onAccent"
+                text={t(isOnline ? "outgoing.sending" : "outgoing.queued")}
+              />
+            </View>
+          }
+        />
       )}
     </Bubble>
   );
@@ -98,6 +106,6 @@ function Remedies({ entry }: { entry: OutboxEntry }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  clock: { alignSelf: "flex-end" },
+  clock: { marginStart: "auto" },
   remedies: { justifyContent: "flex-end", marginEnd: -space.xs },
 });

@@ -45,7 +45,7 @@ const useStyles = makeStyles(({ colors }) => ({
     marginTop: 2,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
-    borderRadius: radius.tile,
+    borderRadius: radius.badge,
     borderStartWidth: 3,
     borderColor: colors.accent,
     backgroundColor: colors.pressed,

@@ -30,7 +30,7 @@ export function RichText({ text, mentions, variant = "message", ...props }: Rich
   const spans = useMemo(() => spansOf(text, mentions), [text, mentions]);
   const accent = props.color !== "onAccent" && styles.accent;
   return (
-    <Text {...props} variant={variant} directionFrom={text}>
+    <Text {...props} variant={variant} directionFrom={text} style={styles.text}>
       {spans.map(({ text: words, href, mentionedId }, index) => {
         if (href) {
           return (
@@ -55,6 +55,7 @@ export function RichText({ text, mentions, variant = "message", ...props }: Rich
 }
 
 const useStyles = makeStyles(({ tones }) => ({
+  text: { flexShrink: 1, maxWidth: "100%" },
   accent: { color: tones.blue.text },
   link: { textDecorationLine: "underline" },
   mention: { fontWeight: "700" },

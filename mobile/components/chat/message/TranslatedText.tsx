@@ -44,15 +44,28 @@ interface TranslatedTextProps extends Pick<
 
 export function TranslatedText({ id, text, isOwn, trailing, ...textProps }: TranslatedTextProps): ReactNode {
   const reading = useReading(id, text, isOwn);
+  const words = reading.words !== "" && (
+    <RichText {...textProps} text={reading.words} mentions={text.mentions} />
+  );
+  const isCentred = textProps.align === "center";
+  if (reading.state === "as_written" && !isCentred) return <TextWithTail text={words} tail={trailing} />;
   return (
     <View style={styles.block}>
-      {reading.words !== "" && <RichText {...textProps} text={reading.words} mentions={text.mentions} />}
-      {(reading.state !== "as_written" || trailing) && (
-        <View style={[styles.under, textProps.align === "center" && styles.centred]}>
-          <TranslationNote {...reading} />
-          {trailing}
-        </View>
-      )}
+      {words}
+      <View style={[styles.under, isCentred && styles.centred]}>
+        <TranslationNote {...reading} />
+        {trailing}
+      </View>
+    </View>
+  );
+}
+
+/** The tail shares the line of a short text, and goes under a longer one. */
+export function TextWithTail({ text, tail }: { text: ReactNode; tail: ReactNode }): ReactNode {
+  return (
+    <View style={[styles.under, styles.tailed]}>
+      {text}
+      {tail}
     </View>
   );
 }
@@ -60,5 +73,6 @@ export function TranslatedText({ id, text, isOwn, trailing, ...textProps }: Tran
 const styles = StyleSheet.create({
   block: { gap: space.xs, flexShrink: 1 },
   under: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.md, rowGap: 2 },
+  tailed: { alignItems: "flex-end", flexShrink: 1 },
   centred: { justifyContent: "center" },
 });

@@ -52,7 +52,8 @@ export function ActionsSheet({ message, onClose }: MessageSheetProps): ReactNode
       return toast(t(isCopied ? "message.copied" : "message.notCopied"), { isError: !isCopied });
     }
     onClose();
-    if (action === "request") return navigate("NewRequest", { description: words });
+    if (action === "request")
+      return navigate("NewRequest", { channelId: message.channelId, messageId: message.id });
     dispatch(
       draftChanged({
         channelId: message.channelId,
