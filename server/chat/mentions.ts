@@ -5,8 +5,9 @@ const maxNameWords = 6;
 const maxMentions = 50;
 /** An "@" that does not stand inside a word, an e-mail address or a link. */
 const mentionStart = /(?<![\p{Script=Latin}\p{N}_./])@(?=[\p{L}\p{N}])/gu;
-const word = /[\p{L}\p{N}\p{M}]+/gu;
-const betweenNameWords = /^(?:[ ._'’-]|[.,] )$/;
+/** Chinese has no spaces to end a name, so each of its characters counts as a word. */
+const word = /\p{Script=Han}|(?:(?!\p{Script=Han})[\p{L}\p{N}\p{M}])+/gu;
+const betweenNameWords = /^(?:[ ._'’-]?|[.,] )$/;
 
 interface NameIndex {
   /** By whole name, and by the part of the e-mail address before its "@". */
@@ -26,7 +27,7 @@ function indexNames(roster: Roster): NameIndex {
     const name = wordsOf(user.displayName);
     add(index.whole, name, user);
     add(index.whole, wordsOf(user.email.split("@")[0]!), user);
-    add(index.first, name.slice(0, 1), user);
+    add(index.first, wordsOf(user.displayName.split(" ")[0]!), user);
   }
   return index;
 }
@@ -36,7 +37,8 @@ function possibleNames(text: string): string[] {
   const names: string[] = [];
   let end = 0;
   for (const match of text.matchAll(word)) {
-    if (names.length === maxNameWords || (end > 0 && !betweenNameWords.test(text.slice(end, match.index)))) break;
+    if (names.length === maxNameWords || (end > 0 && !betweenNameWords.test(text.slice(end, match.index))))
+      break;
     end = match.index + match[0].length;
     names.unshift(text.slice(0, end));
   }
@@ -44,7 +46,11 @@ function possibleNames(text: string): string[] {
 }
 
 /** The longest name after each "@" wins. Namesakes are all mentioned, but a first name counts only where one person has it. */
-export function findMentions(roster: Roster, body: string, isPresent: (user: Member) => boolean): Mention[] | undefined {
+export function findMentions(
+  roster: Roster,
+  body: string,
+  isPresent: (user: Member) => boolean,
+): Mention[] | undefined {
   if (!body.includes("@")) return undefined;
   const { whole, first } = roster.memo(indexNames, () => indexNames(roster));
   const mentions = new Map<string, Mention>();
