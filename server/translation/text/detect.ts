@@ -19,6 +19,12 @@ function leadNeeded(wordCount: number): number {
   return wordCount === 2 ? 0.2 : wordCount <= 5 ? 0.05 : 0.02;
 }
 
+/** A poor match is no evidence, however far it leads. eld does not know Vietnamese typed without its accents. */
+function scoreNeeded(wordCount: number, prose: string, authorLanguage: string): number {
+  if (authorLanguage === "vi" && !/[\u00c0-\u1eff]/.test(prose)) return 0.7;
+  return wordCount === 2 ? 0.68 : 0.55;
+}
+
 const eldCodes: Record<string, string> = { "zh-Hant": "zh", nb: "no" };
 const eldCodeOf = (language: string): string => eldCodes[language] ?? language;
 
@@ -65,7 +71,8 @@ export async function loadDetector(): Promise<Detector> {
     }
     if (!knownCodes.has(eldCodeOf(authorLanguage))) return authorLanguage;
 
-    const needed = leadNeeded(prose.match(/\p{L}[\p{L}\p{M}'’]*/gu)?.length ?? 0);
+    const wordCount = prose.match(/\p{L}[\p{L}\p{M}'’]*/gu)?.length ?? 0;
+    const needed = leadNeeded(wordCount);
     if (needed === Infinity) return authorLanguage;
     const sameScript = others.filter(
       (language) => writingOf(language).isLatin === writingOf(authorLanguage).isLatin,
@@ -74,6 +81,7 @@ export async function loadDetector(): Promise<Detector> {
     const score = scoresOf(prose);
     const rival = best(sameScript, score);
     if (score(rival) - score(authorLanguage) <= needed) return authorLanguage;
+    if (score(rival) < scoreNeeded(wordCount, prose, authorLanguage)) return authorLanguage;
     // Chat spellings look foreign until they are written out.
     const secondScore = scoresOf(spellOut(prose.toLowerCase(), authorLanguage));
     return secondScore(rival) - secondScore(authorLanguage) > needed ? rival : authorLanguage;

@@ -6,6 +6,7 @@ import {
   introducesPerson,
   isArticle,
   isEverydayWord,
+  jobWords,
   precedesDate,
 } from "./word-lists";
 
@@ -24,12 +25,14 @@ export class NameIndex {
   constructor(people: Iterable<string>) {
     for (const name of people) {
       const words = wordsOf(name);
+      if (words.every((word) => jobWords.has(foldWord(word)) || /^\d+$/.test(word))) continue;
       if (words.length > 1) this.fullNames.add(name, true);
       if (words.length > 2)
         this.fullNames.add(`${words[0]} ${words[1]!.length > 3 ? words[1] : words.at(-1)}`, true);
       if (words.length > 2) this.fullNames.add(`${words[0]} ${words.at(-1)}`, true);
       words.forEach((word, position) => {
-        if (word.length < shortestLoneName || (position > 0 && !startsWithCapital(word))) return;
+        if (word.length < shortestLoneName || jobWords.has(foldWord(word))) return;
+        if (position > 0 && !startsWithCapital(word)) return;
         (position === 0 ? this.givenNames : this.otherNames).add(foldWord(word));
       });
     }

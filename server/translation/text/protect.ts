@@ -35,10 +35,17 @@ const symbols = [
 ];
 
 const opaque = pattern(
+  String.raw`<\/?[a-z][a-z\d]*(?: [\w-]+=[^<>\n]{1,200})?\/?>`,
   String.raw`(?<![^\s("“])\/[a-zA-Z][\w/-]*${wordEnd}`,
   String.raw`${wordStart}#(?=\d*\p{L})${wordCharacter}(?:[_-]?${wordCharacter})*`,
   String.raw`(?<!\w)[A-Za-z\d]+(?:_[A-Za-z\d]+)+`,
   String.raw`${wordStart}${wordCharacter}{48,}`,
+);
+
+const spellings = pattern(
+  // "iPhone", "McFlurry"
+  String.raw`${wordStart}[A-Z]?[a-z]+(?:[A-Z][a-z]+)+${wordEnd}`,
+  String.raw`(?<=[\p{L}\p{N}] ?)[<>≤≥±≠]=?(?= ?-?\d)`,
 );
 
 const codes = pattern(
@@ -147,6 +154,7 @@ export function protect(text: string, terminology: Terminology, language: string
     ...terms.filter((term) => !isPartOfCode(term)),
     ...(/\p{N}/u.test(text) ? matches(text, codes, "code") : []),
     ...terms,
+    ...matches(text, spellings, "code"),
     ...matches(text, writingOf(language).foreignRuns, "foreign"),
     // A marker that the writer typed must be a piece, even where a longer run of symbols lost to another span.
     ...matches(text, anyMarker, "symbol"),

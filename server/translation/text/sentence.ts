@@ -39,6 +39,15 @@ function nextWay(way: Way, fault: Fault): Way | undefined {
   return pieces && { ...way, pieces };
 }
 
+/** Apertium passes the capital of an opening stand-in on to the next word. */
+function withoutFalseCapital(translation: Masked, source: Masked): Masked {
+  if (!/^\p{Co} \p{Ll}/u.test(source.text)) return translation;
+  return {
+    ...translation,
+    text: translation.text.replace(/(?<=^\p{Co} )\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase()),
+  };
+}
+
 async function translateWhole(sentence: Masked, { from, to, isRough, run }: Hop): Promise<Masked | null> {
   // A name would be transliterated into another script, and Apertium translates the ones it knows.
   const usesNames = !isRough && writingOf(from).isLatin && writingOf(to).isLatin;
@@ -63,7 +72,7 @@ async function translateWhole(sentence: Masked, { from, to, isRough, run }: Hop)
         : output
           ? "pieces"
           : "empty";
-      if (!fault) return result!.translation;
+      if (!fault) return isRough ? withoutFalseCapital(result!.translation, sentence) : result!.translation;
       if (fault === "padding") padded ??= result!.translation;
       faults.set(input, fault);
     }

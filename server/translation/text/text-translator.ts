@@ -42,14 +42,12 @@ class Untranslatable extends Error {
 const pivot = "en";
 
 /** Puts back the house terms that have no fixed wording in any of these languages, for the model to translate. */
-function releaseTerms(sentence: Masked, from: string, languages: string[]): Masked {
+function releaseTerms(sentence: Masked, languages: string[], write: (term: Piece) => string): Masked {
   const isReleased = ({ wordings }: Piece): boolean =>
     !!wordings && !languages.some((language) => wordings.has(language));
   if (!sentence.pieces.some(isReleased)) return sentence;
   return {
-    text: replacePieces(sentence, (piece) =>
-      isReleased(piece) ? (piece.wordings?.get(from) ?? piece.text) : markers[piece.kind],
-    ),
+    text: replacePieces(sentence, (piece) => (isReleased(piece) ? write(piece) : markers[piece.kind])),
     pieces: sentence.pieces.filter((piece) => !isReleased(piece)),
   };
 }
@@ -169,7 +167,7 @@ export function createTextTranslator(options: TextTranslatorOptions): Translator
           const reply = part.isSentence && usesQuickReplies ? translateReply(part.text, from, to) : undefined;
           return reply?.slice(0, -1) ?? replacePieces(part, (piece) => piece.text);
         }
-        const released = releaseTerms(part, from, [to, ...steps.map((step) => step.to)]);
+        const released = releaseTerms(part, [to, ...steps.map((step) => step.to)], (term) => term.text);
         const tidied = tidy(released.text, from);
         const reply = usesQuickReplies ? translateReply(tidied.text, from, to) : undefined;
         if (reply) return writeSentence({ text: reply, pieces: released.pieces }, tidied, to);
@@ -177,7 +175,13 @@ export function createTextTranslator(options: TextTranslatorOptions): Translator
         let sentence: Masked = { text: tidied.text, pieces: released.pieces };
         if (steps.length === 0 && /\p{L}/u.test(sentence.text)) throw new Untranslatable("no_model");
         for (const step of steps) {
-          sentence = await take(releaseTerms(sentence, step.from, [step.to, to]), step);
+          // A term with an English wording only is put into English, and left to the second model from there.
+          const input = releaseTerms(
+            sentence,
+            [step.to, to],
+            (term) => term.wordings?.get(step.from) ?? term.text,
+          );
+          sentence = await take(input, step);
           rough ||= step.engine !== models;
         }
         return writeSentence(sentence, tidied, to);

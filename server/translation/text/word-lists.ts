@@ -53,7 +53,7 @@ export const followsVerb = wordList({
 
 /** Shows that the name before it is the sentence's subject, not who is spoken to. */
 export const followsSubject = wordList({
-  en: "is isn has hasn was wasn will won and says said needs wants called does doesn just s",
+  en: "is isn has hasn was wasn will won and says said needs wants called does doesn just s could please pls",
   es: "está es va tiene fue y dijo dice necesita quiere llegó",
   fr: "est a va était et dit veut",
   pt: "está é vai tem foi e disse precisa quer chegou ficou fica",
@@ -100,3 +100,11 @@ const isEnglishProperWord = wordList({
 /** Words that keep a capital in careful writing. A model takes "tom" for a noun, and "Tom" for a person. */
 export const isProperWord: WordList = (language, word = "") =>
   isEnglishProperWord(language, word) || (commonGivenNames.has(word) && !isEverydayWord(language, word));
+
+/** Shared accounts are named after jobs and places ("Front Desk", "Store Manager"), which does not make these names. */
+export const jobWords = new Set(
+  `team lead leader manager store shop admin administrator agent user test member staff crew support help desk front
+  back kitchen office area shift night day new hire cook chef driver cashier owner payroll service general assistant
+  supervisor worker employee sample demo equipo equipe gerente tienda loja cocina cozinha caja caixa usuario soporte
+  suporte lider agente turno oficina magasin cuisine accueil`.split(/\s+/),
+);

@@ -7,6 +7,7 @@ test.each([
   ["Hola equipo", "es", "es"],
   ["vale", "es", "es"],
   ["ok", "en", "en"],
+  ["toi se den muon vi ket xe", "vi", "vi"],
   ["gracias", "en", "en"],
   ["👍", "fr", "fr"],
   ["@Tom https://example.com/the-new-schedule-for-this-week mira", "es", "es"],

@@ -29,6 +29,8 @@ test.each<[string, string[], string?]>([
   ["la caja rosa tiene un papel blanco", [], "es"],
   ["Will you ask Will? Will is here. Mark the boxes, do an audit", ["Will", "Will"]],
   ["WILL BAKER IS IN CHARGE", ["WILL BAKER"]],
+  ["Store closes early, tell the store manager", []],
+  ["the iPhone says temp < 5", ["iPhone", "<"]],
   ["Der Stone ist beim Herrn Baker", ["Baker"], "de"],
 ])("finds what must survive in %j", (text, pieces, ...[language]) => {
   expect(piecesOf(text, language)).toEqual(pieces);

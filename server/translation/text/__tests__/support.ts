@@ -12,6 +12,7 @@ export const staff = new NameIndex([
   "Lea Martin",
   "王伟",
   "Do An",
+  "Store Manager",
 ]);
 export const terminology = new Terminology("one", [], staff);
 
