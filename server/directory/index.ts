@@ -5,6 +5,7 @@ import type { Core } from "../core";
 import type { Subject } from "../http/route";
 import type { PushGateway } from "../notifications/push-gateway";
 import type { Translations } from "../translation/translations";
+import { importRoutes } from "./import/routes";
 import { foundOrganization, organizationRoutes } from "./organizations";
 import { peopleRoutes, userCommand } from "./people";
 import { structureRoutes } from "./structure";
@@ -27,6 +28,7 @@ export function createDirectory(
       ...userRoutes(core, auth),
       ...structureRoutes(core, translations),
       ...peopleRoutes(core),
+      ...importRoutes(core, translations),
     ],
     async createOrganization(organization) {
       const { orgId, id } = await foundOrganization(core, organization);
