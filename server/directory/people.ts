@@ -1,22 +1,18 @@
 import { foldText, peopleQuerySchema, type Page, type Person } from "@business-messaging/contract";
 import { readUserCard } from "../auth/accounts";
 import type { CommandHandler } from "../chat/chat";
+import { membersOf, openConversation } from "../chat/visibility";
 import type { Core } from "../core";
 import { route, type Caller, type Route } from "../http/route";
-import { found, Refusal } from "../platform/refusal";
+import { Refusal } from "../platform/refusal";
 import { toPerson, type Member, type Roster } from "../roster/roster";
 import { everyoneByName, searchByName } from "./name-search";
 
 const choicesShown = 8;
 
-async function membersOfOwnChannel(
-  _core: Core,
-  { user, roster }: Caller,
-  channelId: string,
-): Promise<Set<Member>> {
-  const channel = found(roster.structure.channels.get(channelId));
-  if (!roster.isInChannel(channel, user)) throw new Refusal("not_found");
-  return new Set(roster.membersOf(channel));
+async function membersOfOwnChannel({ db }: Core, caller: Caller, channelId: string): Promise<Set<Member>> {
+  const { conversation } = await openConversation(db, caller, channelId);
+  return new Set(membersOf(caller.roster, conversation));
 }
 
 export function peopleRoutes(core: Core): Route[] {

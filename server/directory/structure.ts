@@ -132,8 +132,9 @@ export function structureRoutes(core: Core, translations: Translations): Route[]
           memberIds: JSON.stringify(rule.memberIds),
         };
       },
-      checkUnused() {
-        throw new Refusal("has_history");
+      async checkUnused(id, _roster, { db }) {
+        const message = await db.selectFrom("messages").select("id").where("channelId", "=", id).limit(1).executeTakeFirst();
+        if (message) throw new Refusal("has_history");
       },
       present: async (channels, { user, roster }): Promise<AdminChannel[]> =>
         (await translations.withLocalNames(channels, user.language)).map((channel) => ({

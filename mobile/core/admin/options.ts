@@ -1,6 +1,5 @@
 import type { WithPeopleNames } from "@business-messaging/contract";
 import type { Option } from "@/components/ui";
-import { languageName, languageOptions } from "@/core/i18n";
 import { searchPeople } from "@/services/directory";
 
 interface NamedRecord {
@@ -41,10 +40,4 @@ export function peopleSource(
         avatar: true,
       })),
   };
-}
-
-/** A stored tag may be a regional one, such as pt-BR, that the picker does not otherwise offer. */
-export function languageOptionsWith(tag: string): Option[] {
-  if (languageOptions.some(({ value }) => value === tag)) return languageOptions;
-  return [{ value: tag, label: `${languageName(tag)} (${tag})` }, ...languageOptions];
 }

@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import { DescribedFields } from "@/components/admin";
 import { Card, Form, QueryView, Screen, SubmitButton, toast } from "@/components/ui";
 import { changedFields } from "@/core/admin/changed-fields";
-import { languageOptionsWith } from "@/core/admin/options";
 import { refreshAccount } from "@/core/auth/session-actions";
 
 import { adminApi } from "@/services/admin";
 import { useAppDispatch } from "@/store/hooks";
+import { LanguageField } from "./translation/LanguageField";
 
 export function OrganizationScreen(): ReactNode {
   return (
@@ -36,13 +36,7 @@ function Settings({ stored }: { stored: Organization }): ReactNode {
           <DescribedFields
             fields={[
               { kind: "text", name: "name", label: t("name") },
-              {
-                kind: "one",
-                name: "defaultLanguage",
-                label: t("organization.defaultLanguage"),
-                hint: t("organization.defaultLanguageHint"),
-                options: languageOptionsWith(stored.defaultLanguage),
-              },
+              { kind: "custom", name: "defaultLanguage", element: <LanguageField name="defaultLanguage" label={t("organization.defaultLanguage")} hint={t("organization.defaultLanguageHint")} /> },
               {
                 kind: "timeZone",
                 name: "timeZone",

@@ -4,9 +4,10 @@ import { useTranslation } from "react-i18next";
 import { RecordsPage } from "@/components/admin";
 import { AccountPanel } from "@/components/admin/AccountPanel";
 import { Avatar, type PillProps } from "@/components/ui";
-import { languageOptionsWith, namesIn, optionsOf } from "@/core/admin/options";
+import { namesIn, optionsOf } from "@/core/admin/options";
 import { languageName, useFormat } from "@/core/i18n";
 import { useDirectory } from "@/hooks/useDirectory";
+import { LanguageField } from "./translation/LanguageField";
 
 /** A password field that is left blank sets no password. */
 const editorSchema = userSchema.shape({
@@ -68,12 +69,7 @@ export function UsersScreen(): ReactNode {
             autoComplete: "off",
           },
           { kind: "email", name: "email", label: t("users.email"), autoComplete: "off" },
-          {
-            kind: "one",
-            name: "language",
-            label: t("users.defaultLanguage"),
-            options: languageOptionsWith(user?.language ?? defaultLanguage),
-          },
+          { kind: "custom", name: "language", element: <LanguageField name="language" label={t("users.defaultLanguage")} /> },
           { kind: "many", name: "roleIds", label: t("pages.roles.title"), options: optionsOf(roles) },
           {
             kind: "one",

@@ -4,7 +4,9 @@ import type { IconName } from "@/components/ui";
 import type { AdminGroup, AdminPages, MenuEntry } from "@/core/admin/admin-page";
 import type { english } from "@/locales/en";
 import { ChannelsScreen } from "./ChannelsScreen";
+import { CodesScreen } from "./CodesScreen";
 import { depotPages } from "./depot/pages";
+import { ImportScreen } from "./ImportScreen";
 import { OrganizationScreen } from "./OrganizationScreen";
 import { AreasScreen, DepartmentsScreen, LocationsScreen, RolesScreen } from "./StructureScreens";
 import { ticketPages } from "./tickets/pages";
@@ -14,6 +16,8 @@ import { UsersScreen } from "./UsersScreen";
 declare module "@/core/navigation/routes" {
   interface Routes {
     AdminUsers: undefined;
+    AdminImport: undefined;
+    AdminCodes: undefined;
     AdminRoles: undefined;
     AdminAreas: undefined;
     AdminLocations: undefined;
@@ -41,6 +45,8 @@ function page(
 export const adminPages: AdminPages = {
   AdminUsers: page("users", UsersScreen, "people", "people-outline"),
   AdminChannels: page("channels", ChannelsScreen, "people", "chatbubbles-outline"),
+  AdminImport: page("import", ImportScreen, "people", "cloud-upload-outline"),
+  AdminCodes: page("codes", CodesScreen, "people", "key-outline"),
   AdminRoles: page("roles", RolesScreen, "structure", "ribbon-outline"),
   AdminLocations: page("locations", LocationsScreen, "structure", "storefront-outline"),
   AdminAreas: page("areas", AreasScreen, "structure", "map-outline"),

@@ -1,0 +1,106 @@
+import { importEncodings, type ImportOptions, type ImportProblems } from "@business-messaging/contract";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ImportProblemList, ImportSummary } from "@/components/admin/ImportOutcome";
+import { Button, Card, ListRow, LoadingState, Notice, RowGroup, Screen, Section, Select, SwitchRow, Text, toast, toastError } from "@/components/ui";
+import { errorText } from "@/core/i18n";
+import { replace } from "@/core/navigation";
+import { useStaffImport, type ImportAttempt } from "@/hooks/useStaffImport";
+import { ApiError } from "@/services/api";
+import { pickStaffFile } from "@/services/staff-import";
+
+/** A file's contents, so the same in every language. */
+const example = [
+  "name,email,roles,location,department,language",
+  "Ana Example,ana@example.com,Cook; Cashier,Downtown,,Spanish",
+  "Sam Example,sam@example.com,Agent,,IT,en",
+].join("\n");
+
+export function ImportScreen(): ReactNode {
+  const { t } = useTranslation("admin");
+  const [attempt, send] = useStaffImport();
+
+  async function choose(): Promise<void> {
+    try {
+      const file = await pickStaffFile();
+      if (file) await send(file, { preview: true, encoding: "utf-8", addMissing: attempt?.options.addMissing });
+    } catch (error) {
+      if (error instanceof ApiError) toastError(error);
+      else toast(t("import.unreadable"), { isError: true });
+    }
+  }
+
+  if (!attempt) {
+    return (
+      <Screen footer={<Button icon="document-outline" label={t("import.choose")} onPress={choose} />}>
+        <Card>
+          <Text variant="subtitle">{t("import.intro")}</Text>
+          <Text color="muted">{t("import.columnsHint")}</Text>
+        </Card>
+        <Section title={t("import.exampleTitle")}>
+          <Card>
+            <Text variant="caption" selectable directionFrom={example}>
+              {example}
+            </Text>
+          </Card>
+        </Section>
+      </Screen>
+    );
+  }
+
+  const { file, options, report, failure } = attempt;
+  const resend = (changes: Partial<ImportOptions>) => send(file, { ...options, preview: true, ...changes });
+  const count = report ? report.created + report.updated : 0;
+  const isImporting = !options.preview && !report && !failure;
+  const footer = (
+    <>
+      {count > 0 && !report?.applied && (
+        <Button label={t("import.apply", { count })} onPress={() => resend({ preview: false })} />
+      )}
+      {report?.applied && report.created > 0 && (
+        <Button icon="key-outline" label={t("codes.make")} onPress={() => replace("AdminCodes")} />
+      )}
+      <Button variant="secondary" label={t("import.chooseAnother")} disabled={isImporting} onPress={choose} />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      {report?.applied ? <Notice tone="green" text={t("import.done")} /> : !isImporting && <FileOptions {...attempt} onChange={resend} />}
+      {report ? <ImportSummary report={report} /> : <Refused {...attempt} onRetry={() => resend({})} />}
+    </Screen>
+  );
+}
+
+function FileOptions({ file, options, failure, onChange }: ImportAttempt & { onChange: (changes: Partial<ImportOptions>) => void }): ReactNode {
+  const { t } = useTranslation("admin");
+  return (
+    <>
+      <RowGroup>
+        <ListRow icon="document-text-outline" title={file.name} />
+        <SwitchRow
+          title={t("import.addMissing")}
+          subtitle={t("import.addMissingHint")}
+          value={options.addMissing ?? false}
+          onChange={(addMissing) => onChange({ addMissing })}
+        />
+      </RowGroup>
+      {(failure?.code === "import_wrong_encoding" || options.encoding !== "utf-8") && (
+        <Select
+          label={t("import.encoding")}
+          hint={failure ? undefined : t("import.encodingHint")}
+          options={importEncodings.map((value) => ({ value, label: t(`import.encodings.${value}`) }))}
+          values={[options.encoding]}
+          onChange={([encoding]) => onChange({ encoding: encoding as ImportOptions["encoding"] })}
+        />
+      )}
+    </>
+  );
+}
+
+function Refused({ failure, onRetry }: ImportAttempt & { onRetry: () => void }): ReactNode {
+  const { t } = useTranslation();
+  if (!failure) return <LoadingState />;
+  if (failure.code === "import_invalid") return <ImportProblemList {...(failure as unknown as ImportProblems)} />;
+  const retry = failure.code.startsWith("import_") ? undefined : { label: t("actions.retry"), onPress: onRetry };
+  return <Notice tone="red" text={errorText(failure)} action={retry} />;
+}
