@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { createOrganization, postgresUrl, TestClient, testPassword, TestServer } from "../../__tests__/support";
+import { createOrganization, eventually, postgresUrl, TestClient, testPassword, TestServer } from "../../__tests__/support";
 import { day, minute } from "../../platform/clock";
 import { logAttempt } from "../attempts";
 import { afterFailure } from "../lockout";
@@ -151,7 +151,8 @@ describe("a session", () => {
     await Promise.all([tom.get("/me"), ada.get("/me")]);
     await server.restart();
     server.clock.advance(2 * day);
-    const { lastSeenAt } = await ada.get(`/admin/users/${tom.id}/account`);
+    // The first call after a restart can meet a connection that was kept alive.
+    const { lastSeenAt } = await eventually(() => ada.get(`/admin/users/${tom.id}/account`));
     expect(Math.round((server.clock.now() - Date.parse(lastSeenAt)) / day)).toBe(2);
     expect([await statusOfMe(tom), await statusOfMe(forgotten)]).toEqual([200, 401]);
   });
