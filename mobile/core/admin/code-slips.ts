@@ -1,7 +1,9 @@
 import { interfaceLanguageOf, type InterfaceLanguage, type IssuedCode } from "@business-messaging/contract";
 import { format } from "date-fns/format";
-import { i18n } from "@/core/i18n";
-import { dateLocaleOf, loadLanguage } from "@/core/i18n/instance";
+import { enUS } from "date-fns/locale/en-US";
+import { createInstance } from "i18next";
+import { loadLanguagePack, type LanguagePack } from "@/locales";
+import { english } from "@/locales/en";
 import { groupDigits } from "./code-text";
 
 export interface CodeSheet {
@@ -22,27 +24,41 @@ const style = `
 
 const escapeHtml = (text: string): string => text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
 
-function slip(sheet: CodeSheet, person: IssuedCode, language: InterfaceLanguage): string {
-  const t = i18n.getFixedT(language, ["admin", "auth"]);
-  const date = format(person.expiresAt, "PPp", { locale: dateLocaleOf(language) });
+/** Slips are worded apart from the interface, which stays in the admin's language. */
+async function slipWriter(
+  sheet: CodeSheet,
+  language: InterfaceLanguage,
+): Promise<(person: IssuedCode) => string> {
+  const { dateLocale, catalogues }: LanguagePack =
+    language === "en" ? { dateLocale: enUS, catalogues: english } : await loadLanguagePack(language);
+  const words = createInstance();
+  const resources = { en: english, [language]: catalogues };
+  await words.init({ lng: language, fallbackLng: "en", resources, interpolation: { escapeValue: false } });
+  const t = words.getFixedT(language, ["admin", "auth"]);
   const line = (text: string): string => `<p>${escapeHtml(text)}</p>`;
-  return [
-    `<section lang="${language}" dir="${i18n.dir(language)}">`,
-    line(`${sheet.organization} · ${sheet.location}`),
-    `<h2>${escapeHtml(person.displayName)}</h2>`,
-    line(person.email),
-    `<p class="code"><span dir="ltr">${escapeHtml(groupDigits(person.code))}</span></p>`,
-    line(t("codes.slip.steps", { address: sheet.address, button: t("auth:useCode") })),
-    line(t("codes.slip.expires", { date })),
-    "</section>",
-  ].join("");
+  return (person) =>
+    [
+      `<section lang="${language}" dir="${words.dir(language)}">`,
+      line(`${sheet.organization} · ${sheet.location}`),
+      `<h2>${escapeHtml(person.displayName)}</h2>`,
+      line(person.email),
+      `<p class="code"><span dir="ltr">${escapeHtml(groupDigits(person.code))}</span></p>`,
+      line(t("codes.slip.steps", { address: sheet.address, button: t("auth:useCode") })),
+      line(t("codes.slip.expires", { date: format(person.expiresAt, "PPp", { locale: dateLocale }) })),
+      "</section>",
+    ].join("");
 }
 
 /** A page of slips to cut apart, each in its own reader's language. */
 export async function codeSlipsPage(sheet: CodeSheet): Promise<string> {
-  const languageOf = (person: IssuedCode): InterfaceLanguage => interfaceLanguageOf(person.language);
-  await Promise.all([...new Set(sheet.codes.map(languageOf))].map(loadLanguage));
-  const slips = sheet.codes.map((person) => slip(sheet, person, languageOf(person))).join("");
+  const writers = new Map<InterfaceLanguage, (person: IssuedCode) => string>();
+  let slips = "";
+  for (const person of sheet.codes) {
+    const language = interfaceLanguageOf(person.language);
+    const write = writers.get(language) ?? (await slipWriter(sheet, language));
+    writers.set(language, write);
+    slips += write(person);
+  }
   const head = `<meta charset="utf-8"><title>${escapeHtml(sheet.location)}</title><style>${style}</style>`;
   return `<!doctype html><html><head>${head}</head><body>${slips}</body></html>`;
 }
