@@ -13,7 +13,7 @@ export interface SentenceEngine {
   /** Whether this very direction can be translated now. Going through English is the caller's job. */
   supports(from: string, to: string): boolean;
   /**
-   * One result a sentence; null where it could not be translated (the output cap was reached).
+   * One result a sentence; null where it could not be translated (the output cap was reached, or it is not language).
    * Rejects when the engine crashed or hung, in which case a later try may succeed.
    */
   translate(request: SentenceRequest): Promise<(string | null)[]>;

@@ -6,9 +6,16 @@ import type { ChildReply, ChildTask } from "./protocol";
 const EXTENSION = path.extname(__filename);
 const ENTRY = path.join(__dirname, `engine-child${EXTENSION}`);
 
+/** Has glibc give a model's large blocks back to the system when they are freed, but keep a batch's for the next. */
+const ALLOCATOR_SETTINGS = { MALLOC_MMAP_THRESHOLD_: "6000000", MALLOC_TRIM_THRESHOLD_: "16000000" };
+
 function forkChild(): ChildProcess {
   const loader = EXTENSION === ".ts" ? ["--require", require.resolve("tsx/cjs")] : [];
-  return fork(ENTRY, { execArgv: [...loader, "--expose-gc"], stdio: ["ignore", "ignore", "inherit", "ipc"] });
+  return fork(ENTRY, {
+    execArgv: [...loader, "--expose-gc"],
+    env: { ...ALLOCATOR_SETTINGS, ...process.env },
+    stdio: ["ignore", "ignore", "inherit", "ipc"],
+  });
 }
 
 /** The parent's side of one child process. A child that crashes or hangs is never used again. */

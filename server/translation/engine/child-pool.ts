@@ -18,19 +18,24 @@ interface Worker {
   busy: boolean;
   /** The memory of each loaded model by its name, least recently used first. */
   models: Map<string, number>;
+  /** What the load under way takes beyond the model's lasting memory. */
+  loadingBytes: number;
   idleTimer?: NodeJS.Timeout;
 }
 
 export const MEGABYTE = 2 ** 20;
-/** A child with no model: Node, the runtime, and room to load a model and run a batch. */
-const CHILD_BYTES = 200 * MEGABYTE;
+/** A child with no model: Node, the runtime, and room to run a batch. */
+const CHILD_BYTES = 155 * MEGABYTE;
 /** With less work waiting than these, it is done before a spare child could load a model, or start. */
-const WORTH_LOADING_BYTES = 4 * BATCH_BYTES;
-const WORTH_STARTING_BYTES = 12 * BATCH_BYTES;
+const WORTH_LOADING_BYTES = 4 * BATCH_BYTES.backlog;
+const WORTH_STARTING_BYTES = 12 * BATCH_BYTES.backlog;
 const SPARE_IDLE_MS = 60_000;
 
 /** The weights, a second copy of the embeddings, and the vocabulary. */
-const memoryOf = ({ files }: ModelReference): number => files.modelBytes * 1.6 + 10 * MEGABYTE;
+const memoryOf = ({ files }: ModelReference): number => files.modelBytes * 1.6 + 9 * MEGABYTE;
+/** While a model loads, its file, its graph and the runtime's reading of that are in memory too. */
+const loadingMemoryOf = ({ files }: ModelReference): number => files.modelBytes * 3.5;
+const peakMemoryOf = (model: ModelReference): number => memoryOf(model) + loadingMemoryOf(model);
 const sum = (values: Iterable<number>): number => [...values].reduce((total, value) => total + value, 0);
 
 /**
@@ -41,6 +46,7 @@ const sum = (values: Iterable<number>): number => [...values].reduce((total, val
 export class ChildPool {
   private main: Worker | undefined;
   private spares: Worker[] = [];
+  private closed = false;
   /** Includes children that have been told to stop and are not gone yet. */
   private readonly children = new Set<ChildHandle>();
 
@@ -60,8 +66,9 @@ export class ChildPool {
 
     const batch = this.main?.busy ? undefined : this.queue.take();
     if (batch) {
+      const unload = this.makeRoom(batch.model);
       this.main ??= this.startWorker();
-      void this.run(this.main, batch, this.makeRoom(this.main, batch.model));
+      void this.run(this.main, batch, unload);
     }
     for (const spare of this.spares) {
       const shared = spare.busy ? undefined : this.queue.take(({ name }) => spare.models.has(name));
@@ -71,6 +78,7 @@ export class ChildPool {
   }
 
   async close(): Promise<void> {
+    this.closed = true;
     await Promise.all([...this.children].map((child) => child.stop()));
   }
 
@@ -82,29 +90,45 @@ export class ChildPool {
     const child = new ChildHandle(this.settings.hangTimeoutMs);
     this.children.add(child);
     void child.ended.then(() => this.children.delete(child));
-    return { child, busy: false, models: new Map() };
+    return { child, busy: false, models: new Map(), loadingBytes: 0 };
   }
 
   private fits(moreBytes: number): boolean {
-    const planned = sum(this.workers().map(({ models }) => CHILD_BYTES + sum(models.values())));
+    const planned = sum(
+      this.workers().map(({ models, loadingBytes }) => CHILD_BYTES + sum(models.values()) + loadingBytes),
+    );
     return planned + moreBytes <= this.settings.memoryCapBytes;
   }
 
+  private residentBytes(): number {
+    return sum(this.workers().map(({ child }) => child.residentBytes));
+  }
+
   /** Returns the models that the main child must unload before it can hold this one. */
-  private makeRoom(main: Worker, model: ModelReference): string[] {
-    const unload: string[] = [];
-    if (main.models.has(model.name)) return unload;
-    while (!this.fits(memoryOf(model)) && this.spares.length > 0) {
+  private makeRoom(model: ModelReference): string[] {
+    const { main } = this;
+    if (main?.models.has(model.name)) return [];
+    const needed = peakMemoryOf(model) + (main ? 0 : CHILD_BYTES);
+    while (!this.fits(needed) && this.spares.length > 0) {
       const spare = this.spares.pop();
       // A busy one is stopped as its batch ends, now that it is off the list.
       if (spare && !spare.busy) void spare.child.stop();
     }
-    for (const name of main.models.keys()) {
-      if (this.fits(memoryOf(model))) break;
+    if (!main) return [];
+
+    const unload: string[] = [];
+    let freed = 0;
+    for (const [name, bytes] of main.models) {
+      if (this.fits(needed)) break;
       main.models.delete(name);
       unload.push(name);
+      freed += bytes;
     }
-    return unload;
+    if (this.residentBytes() - freed + needed <= this.settings.memoryCapBytes) return unload;
+    // The plan rests on estimates, and a heap fragments. Where the real figure is too high, a fresh child gives all back.
+    void main.child.stop();
+    this.main = undefined;
+    return [];
   }
 
   /** Has a spare child load a model in demand. It gets no sentences with it, since they would wait for the load. */
@@ -119,11 +143,12 @@ export class ChildPool {
     if (!spare) {
       const running = this.spares.length + 1;
       if (running >= this.settings.maxChildren || waitingBytes < running * WORTH_STARTING_BYTES) return;
-      if (!this.fits(CHILD_BYTES + memoryOf(model))) return;
+      if (!this.fits(CHILD_BYTES + peakMemoryOf(model))) return;
       spare = this.startWorker();
       this.spares.push(spare);
     }
-    if (this.fits(memoryOf(model))) void this.run(spare, { model, sentences: [], complete() {}, fail() {} });
+    if (this.fits(peakMemoryOf(model)))
+      void this.run(spare, { model, sentences: [], complete() {}, fail() {} });
   }
 
   private async run(worker: Worker, batch: Batch, unload: string[] = []): Promise<void> {
@@ -132,29 +157,27 @@ export class ChildPool {
     worker.busy = true;
     const wasLoaded = worker.models.delete(model.name);
     worker.models.set(model.name, memoryOf(model));
+    worker.loadingBytes = wasLoaded ? 0 : loadingMemoryOf(model);
     try {
       batch.complete(await worker.child.run({ model, sentences, unload }));
     } catch (error) {
       if (!wasLoaded) worker.models.delete(model.name);
-      this.settings.log.warn(
-        { direction: model.name, cause: (error as Error).message },
-        "A translation batch failed",
-      );
+      if (!this.closed)
+        this.settings.log.warn(
+          { direction: model.name, cause: (error as Error).message },
+          "A translation batch failed",
+        );
       batch.fail(error as Error);
     }
     worker.busy = false;
-    this.retireIfDue(worker);
+    worker.loadingBytes = 0;
+    if (worker !== this.main) this.retireIfDue(worker);
     this.dispatch();
   }
 
-  private retireIfDue(worker: Worker): void {
-    const stop = (): void => void worker.child.stop();
-    // The plan rests on estimates. Should the real figure pass the cap, a fresh child gives the memory back.
-    const overCap =
-      sum(this.workers().map(({ child }) => child.residentBytes)) > this.settings.memoryCapBytes;
-    if (worker === this.main) {
-      if (overCap && this.spares.length === 0 && worker.models.size > 1) stop();
-    } else if (overCap || !this.spares.includes(worker)) stop();
-    else worker.idleTimer = setTimeout(stop, SPARE_IDLE_MS).unref();
+  private retireIfDue(spare: Worker): void {
+    const stop = (): void => void spare.child.stop();
+    if (this.residentBytes() > this.settings.memoryCapBytes || !this.spares.includes(spare)) stop();
+    else spare.idleTimer = setTimeout(stop, SPARE_IDLE_MS).unref();
   }
 }

@@ -31,15 +31,19 @@ interface Request {
 /** The requests of one direction and priority, in the order of their turns. */
 interface Lane {
   model: ModelReference;
+  priority: Priority;
   requests: Request[];
   waitingBytes: number;
 }
 
-export const BATCH_BYTES = 1000;
+/** About 12 and 24 chat sentences. Larger batches are no faster a sentence. */
+export const BATCH_BYTES: Record<Priority, number> = { live: 650, backlog: 1300 };
 /** What a sentence costs beyond its text: its end token, and a row of logits in memory. */
-const SENTENCE_OVERHEAD_BYTES = 8;
+const SENTENCE_OVERHEAD_BYTES = 16;
 /** A long request gives way to shorter ones that come after it, but only for a time that grows with its length. */
 const YIELD_MS_PER_BYTE = 5;
+/** A request does not wait for a batch to be filled from ones whose turn is this much later. */
+const SHARING_WINDOW_MS = 3000;
 
 const totalBytes = (sentences: Sentence[]): number => sentences.reduce((sum, { bytes }) => sum + bytes, 0);
 const nextTurn = (lane: Lane): number => lane.requests[0]?.turn ?? Infinity;
@@ -69,7 +73,7 @@ export class WorkQueue {
       const bytes = totalBytes(request.waiting);
       request.turn = performance.now() + bytes * YIELD_MS_PER_BYTE;
 
-      const lane = this.lanes[priority].get(model.name) ?? { model, requests: [], waitingBytes: 0 };
+      const lane = this.lanes[priority].get(model.name) ?? { model, priority, requests: [], waitingBytes: 0 };
       this.lanes[priority].set(model.name, lane);
       lane.requests.splice(lane.requests.findLastIndex(({ turn }) => turn <= request.turn) + 1, 0, request);
       lane.waitingBytes += bytes;
@@ -82,7 +86,7 @@ export class WorkQueue {
       const [lane] = [...lanes.values()]
         .filter(({ model }) => canRun(model))
         .sort((a, b) => nextTurn(a) - nextTurn(b));
-      if (lane) return this.takeFrom(lanes, lane);
+      if (lane) return this.takeFrom(lane);
     }
     return undefined;
   }
@@ -98,11 +102,14 @@ export class WorkQueue {
     for (let batch = this.take(); batch; batch = this.take()) batch.fail(error);
   }
 
-  private takeFrom(lanes: Map<string, Lane>, lane: Lane): Batch {
+  private takeFrom(lane: Lane): Batch {
+    const lanes = this.lanes[lane.priority];
+    const lastTurn = nextTurn(lane) + SHARING_WINDOW_MS;
     const taken: Sentence[] = [];
     let bytes = 0;
     for (let next; (next = lane.requests[0]?.waiting.at(-1));) {
-      if (taken.length > 0 && bytes + next.bytes > BATCH_BYTES) break;
+      const full = taken.length > 0 && bytes + next.bytes > BATCH_BYTES[lane.priority];
+      if (full || next.request.turn > lastTurn) break;
       taken.push(next);
       bytes += next.bytes;
       next.request.waiting.pop();
