@@ -2,7 +2,7 @@ import { queueFilters, queueSorts, ticketLimits, type QueueFilter, type QueueSor
 import { useState, type ComponentProps, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Chip, FilterChips, Picker, QueryList, Row, SearchBox, type EmptyState } from "@/components/ui";
+import { Chip, FilterChips, Picker, QueryList, Row, SearchBox, withPlainDigits, type EmptyState } from "@/components/ui";
 import { space } from "@/core/theme";
 import { useDebounced } from "@/hooks/useDebounced";
 import { useTicketList } from "@/hooks/useTicketList";
@@ -61,9 +61,9 @@ export function QueueList({ header, departmentId }: { header?: ReactNode; depart
               <Row>
                 <View style={styles.find}>
                   <SearchBox
-                    label={t("list.find")}
+                    label={t("list.find")} inputMode="numeric"
                     value={typed}
-                    onChangeText={(text) => setTyped(text.replace(/\D/g, "").slice(0, 9))}
+                    onChangeText={(text) => setTyped(withPlainDigits(text).replace(/\D/g, "").slice(0, 9))}
                   />
                 </View>
                 <Chip
