@@ -3,7 +3,7 @@ import type { Subject } from "../http/route";
 import { hour } from "../platform/clock";
 import { groupBy } from "../platform/collections";
 import { repeat, type RepeatingJob } from "../platform/repeat";
-import type { Desk } from "./desk";
+import { takeTurn, type Desk } from "./desk";
 import { runFollowUp, type FollowUpRun } from "./follow-up";
 import { deliverChanges } from "./live";
 import { createRaising } from "./raising";
@@ -24,6 +24,8 @@ export function createTickets(core: Core, uses: Omit<Desk, "core">): Tickets {
 
   core.bus.on("tickets.changed", (event) => deliverChanges(desk, event));
   core.rosters.onChange((tx, change) => followStaffChange(desk, tx, change));
+  // Before chat locks the thread, so that every change takes the two locks in the same order.
+  uses.chat.beforeThreadReply(async (tx, { user }) => void (await takeTurn(desk, tx, user.orgId, user.id)));
   uses.chat.onThreadReply((tx, sender, reply) => followThreadReply(desk, tx, sender, reply));
   uses.chat.onCommand("ticket", async (caller, command) => {
     const { id, number } = await raising.fromCommand(caller, command);

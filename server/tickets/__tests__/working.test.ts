@@ -117,6 +117,17 @@ describe("working a ticket", () => {
     expect(final).toMatchObject((await socket.waitFor("ticket.updated", (frame) => frame.ticket.version === final.version)).ticket);
   });
 
+  it("is in progress, or resolved after the reply, when the requester writes as an agent resolves", async () => {
+    const { ines, omar } = company;
+    const socket = await ines.connect();
+    for (let round = 0; round < 5; round++) {
+      await omar.patch(pathOf(ticket), { status: "in_progress" });
+      await Promise.all([socket.send(ticket.channelId, "Sigue igual"), omar.patch(pathOf(ticket), { status: "resolved" })]);
+      const { status, lastMessage } = await ines.get(pathOf(ticket));
+      expect(status).toBe(lastMessage.system ? "resolved" : "in_progress");
+    }
+  });
+
   it("shows someone who was offline the reply, its translation and the new status", async () => {
     const { ines, omar, priya } = company;
     const { items } = await omar.get(`/channels/${ticket.channelId}/messages`);
