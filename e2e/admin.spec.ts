@@ -73,7 +73,10 @@ test("the set-up link and the checklist lead to a working company", async ({ sta
   await screenshot(page, "admin-menu");
 
   const signIn = async (email: string) =>
-    new TestClient(server, (await server.anonymous.post("/auth/login", { email, password: testPassword })).token);
+    new TestClient(
+      server,
+      (await server.anonymous.post("/auth/login", { email, password: testPassword })).token,
+    );
   const ada = await signIn("ada@example.com");
   const [kitchen] = (await ada.get("/channels")).items;
   await (await ada.connect()).send(kitchen.id, "The new menu starts on Monday");
@@ -113,6 +116,7 @@ test("an admin looks after accounts, structure and settings", async ({ server, c
   await save(page);
   await expect(page.getByText(`new.${tom.email}`)).toBeVisible();
 
+  await button(page, "Back").click();
   await page.getByTestId("tab-Admin").click();
   await page.getByTestId("menu-AdminOrganization").waitFor();
   await screenshot(page, "admin-menu-wide");
@@ -133,7 +137,11 @@ test("an admin looks after accounts, structure and settings", async ({ server, c
   await expect(page.getByText("People still have this (1).")).toBeVisible();
 });
 
-test("a spreadsheet's file becomes staff, with first codes to print", async ({ server, company, openApp }) => {
+test("a spreadsheet's file becomes staff, with first codes to print", async ({
+  server,
+  company,
+  openApp,
+}) => {
   const domain = company.ada.email.split("@")[1];
   const marked = "Kim <b>&amp; Co</b>";
   const file = (secondEmail: string) =>
@@ -162,7 +170,9 @@ test("a spreadsheet's file becomes staff, with first codes to print", async ({ s
   await button(page, "Make codes").last().click();
   await button(page, "Print").waitFor();
   await screenshot(page, "admin-codes");
-  await page.context().addInitScript(() => (window.print = () => document.body.setAttribute("data-printed", "")));
+  await page
+    .context()
+    .addInitScript(() => (window.print = () => document.body.setAttribute("data-printed", "")));
   await button(page, "Print").click();
   const slips = page.frameLocator("iframe").locator("[data-printed] section");
   await expect(slips.locator("h2")).toHaveText([marked, "Zoë Núñez"]);

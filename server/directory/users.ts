@@ -12,6 +12,7 @@ import { unlock } from "../auth/lockout";
 import { hashPassword } from "../auth/secrets";
 import type { Core } from "../core";
 import { route, type Route, type SessionCaller } from "../http/route";
+import { createRateLimit } from "../platform/rate-limit";
 import { found, Refusal } from "../platform/refusal";
 import type { Roster } from "../roster/roster";
 import { everyoneByName, searchByName } from "./name-search";
@@ -28,6 +29,9 @@ function withKnownReferences({ structure }: Roster, profile: Profile): Profile {
 }
 
 export function userRoutes(core: Core, { credentials }: Auth): Route[] {
+  // Each change makes every node work out its channels' members again.
+  const limitOwnChanges = createRateLimit(core.config, { count: 30, seconds: 60 });
+
   /** Changes a user, or adds one where `userId` is null. */
   async function save(caller: SessionCaller, userId: string | null, change: UserChange): Promise<User> {
     const { password, status, ...fields } = change;
@@ -67,10 +71,11 @@ export function userRoutes(core: Core, { credentials }: Auth): Route[] {
     route("PATCH", "/me", {
       access: "member",
       body: updateMeSchema,
-      handle: ({ caller, body: { language = caller.user.language } }) =>
-        language === caller.user.language
-          ? describeUser(core, caller.user)
-          : save(caller, caller.user.id, { language }),
+      async handle({ caller, body: { language = caller.user.language } }) {
+        if (language === caller.user.language) return describeUser(core, caller.user);
+        await limitOwnChanges(caller.user.id);
+        return save(caller, caller.user.id, { language });
+      },
     }),
     route("GET", "/admin/users", {
       access: "admin",

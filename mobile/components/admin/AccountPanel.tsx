@@ -1,7 +1,7 @@
 import type { AccountHistory } from "@business-messaging/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Card, confirm, Notice, QueryView, Section, Text, toast, toastError } from "@/components/ui";
+import { Button, Card, confirm, Notice, QueryView, Section, Text, toastError } from "@/components/ui";
 import { groupDigits } from "@/core/admin/code-text";
 import { useFormat } from "@/core/i18n";
 import { adminApi } from "@/services/admin";
@@ -19,15 +19,13 @@ export function AccountPanel({ userId }: { userId: string }): ReactNode {
 }
 
 function Account({ user, lastSeenAt, adminActions }: AccountHistory): ReactNode {
-  const { t } = useTranslation(["admin", "common"]);
+  const { t } = useTranslation("admin");
   const format = useFormat();
   const [saveRecord, saving] = adminApi.useSaveAdminRecordMutation();
   const [issueCode, { data: issued, isLoading: isIssuing }] = adminApi.useIssueCodeMutation();
 
   async function setStatus(status: "active" | "deactivated"): Promise<void> {
-    await saveRecord({ url: "/admin/users", id: user.id, values: { status } })
-      .unwrap()
-      .then(() => toast(t("common:saved")), toastError);
+    await saveRecord({ url: "/admin/users", id: user.id, values: { status } }).unwrap().catch(toastError);
   }
 
   async function deactivate(): Promise<void> {

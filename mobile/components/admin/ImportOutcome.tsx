@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Card, ListRow, Notice, Pill, Row, RowGroup, Section, Text } from "@/components/ui";
 import { errorText, languageName, useFormat } from "@/core/i18n";
 
+const missingRecords = /(role|location|department)_unknown/;
+
 function Unlisted({ count }: { count: number }): ReactNode {
   const { t } = useTranslation("admin");
   return count > 0 && <Text color="muted">{t("andMore", { count })}</Text>;
@@ -14,6 +16,7 @@ export function ImportProblemList({ problems, problemCount }: ImportProblems): R
   return (
     <>
       <Notice tone="red" text={t("import.problems", { count: problemCount })} />
+      {problems.some(({ code }) => missingRecords.test(code)) && <Notice text={t("import.mayAddMissing")} />}
       <Card>
         {problems.map((problem, index) => (
           <Text key={index} selectable>
@@ -34,7 +37,11 @@ function ChangeRow({ action, displayName, email, fields }: ImportChange): ReactN
     action === "create"
       ? [fields.flatMap(({ field, to }) => (field === "name" ? [] : inWords(field, to))).join(" · ")]
       : fields.map(({ field, from, to }) =>
-          t("import.change", { field: t(`import.fields.${field}`), from: inWords(field, from), to: inWords(field, to) }),
+          t("import.change", {
+            field: t(`import.fields.${field}`),
+            from: inWords(field, from),
+            to: inWords(field, to),
+          }),
         );
   return (
     <ListRow

@@ -1,8 +1,23 @@
 import { importEncodings, type ImportOptions, type ImportProblems } from "@business-messaging/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
 import { ImportProblemList, ImportSummary } from "@/components/admin/ImportOutcome";
-import { Button, Card, ListRow, LoadingState, Notice, RowGroup, Screen, Section, Select, SwitchRow, Text, toast, toastError } from "@/components/ui";
+import {
+  Button,
+  Card,
+  ListRow,
+  LoadingState,
+  Notice,
+  RowGroup,
+  Screen,
+  Section,
+  Select,
+  SwitchRow,
+  Text,
+  toast,
+  toastError,
+} from "@/components/ui";
 import { errorText } from "@/core/i18n";
 import { replace } from "@/core/navigation";
 import { useStaffImport, type ImportAttempt } from "@/hooks/useStaffImport";
@@ -23,7 +38,8 @@ export function ImportScreen(): ReactNode {
   async function choose(): Promise<void> {
     try {
       const file = await pickStaffFile();
-      if (file) await send(file, { preview: true, encoding: "utf-8", addMissing: attempt?.options.addMissing });
+      if (file)
+        await send(file, { preview: true, encoding: "utf-8", addMissing: attempt?.options.addMissing });
     } catch (error) {
       if (error instanceof ApiError) toastError(error);
       else toast(t("import.unreadable"), { isError: true });
@@ -34,14 +50,16 @@ export function ImportScreen(): ReactNode {
     return (
       <Screen footer={<Button icon="document-outline" label={t("import.choose")} onPress={choose} />}>
         <Card>
-          <Text variant="subtitle">{t("import.intro")}</Text>
+          <Text variant="message">{t("import.intro")}</Text>
           <Text color="muted">{t("import.columnsHint")}</Text>
         </Card>
         <Section title={t("import.exampleTitle")}>
           <Card>
-            <Text variant="caption" selectable directionFrom={example}>
-              {example}
-            </Text>
+            <ScrollView horizontal tabIndex={0}>
+              <Text variant="caption" selectable directionFrom={example}>
+                {example}
+              </Text>
+            </ScrollView>
           </Card>
         </Section>
       </Screen>
@@ -65,13 +83,22 @@ export function ImportScreen(): ReactNode {
   );
   return (
     <Screen footer={footer}>
-      {report?.applied ? <Notice tone="green" text={t("import.done")} /> : !isImporting && <FileOptions {...attempt} onChange={resend} />}
+      {report?.applied ? (
+        <Notice tone="green" text={t("import.done")} />
+      ) : (
+        !isImporting && <FileOptions {...attempt} onChange={resend} />
+      )}
       {report ? <ImportSummary report={report} /> : <Refused {...attempt} onRetry={() => resend({})} />}
     </Screen>
   );
 }
 
-function FileOptions({ file, options, failure, onChange }: ImportAttempt & { onChange: (changes: Partial<ImportOptions>) => void }): ReactNode {
+function FileOptions({
+  file,
+  options,
+  failure,
+  onChange,
+}: ImportAttempt & { onChange: (changes: Partial<ImportOptions>) => void }): ReactNode {
   const { t } = useTranslation("admin");
   return (
     <>
@@ -100,7 +127,10 @@ function FileOptions({ file, options, failure, onChange }: ImportAttempt & { onC
 function Refused({ failure, onRetry }: ImportAttempt & { onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   if (!failure) return <LoadingState />;
-  if (failure.code === "import_invalid") return <ImportProblemList {...(failure as unknown as ImportProblems)} />;
-  const retry = failure.code.startsWith("import_") ? undefined : { label: t("actions.retry"), onPress: onRetry };
+  if (failure.code === "import_invalid")
+    return <ImportProblemList {...(failure as unknown as ImportProblems)} />;
+  const retry = failure.code.startsWith("import_")
+    ? undefined
+    : { label: t("actions.retry"), onPress: onRetry };
   return <Notice tone="red" text={errorText(failure)} action={retry} />;
 }
