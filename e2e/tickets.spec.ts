@@ -10,7 +10,10 @@ import { wordsOf } from "./support/words";
 const summary = (page: Page) => page.getByTestId("ticket-summary");
 const choose = (page: Page, name: string | RegExp) => page.getByRole("radio", { name }).click();
 
-test("a request in Spanish, with a photo, is open in the IT agent's queue and answered in English", async ({ company, openApp }) => {
+test("a request in Spanish, with a photo, is open in the IT agent's queue and answered in English", async ({
+  company,
+  openApp,
+}) => {
   const { ines, omar, ada } = company;
   await ada.post("/admin/departments", { name: "Payroll", acceptsTickets: true });
   const spanish = wordsOf("es", "tickets");
@@ -29,7 +32,11 @@ test("a request in Spanish, with a photo, is open in the IT agent's queue and an
   }
   await attach(Buffer.from("not a picture"));
   await expect(requester.getByText(wordsOf("es", "common").photo.unreadable)).toBeVisible();
-  await attach(await sharp({ create: { width: 900, height: 600, channels: 3, background: "teal" } }).jpeg().toBuffer());
+  await attach(
+    await sharp({ create: { width: 900, height: 600, channels: 3, background: "teal" } })
+      .jpeg()
+      .toBuffer(),
+  );
   await expect(button(requester, spanish.form.removePhoto)).toBeVisible();
   await screenshot(requester, "new-request");
   await button(requester, spanish.form.send).click();
@@ -63,7 +70,10 @@ test("a request in Spanish, with a photo, is open in the IT agent's queue and an
   await expect(requester.getByLabel(spanish.form.subject)).toHaveValue("El escáner no funciona");
 });
 
-test("an idle ticket reminds its assignee, moves its follow-up, and is then escalated", async ({ startServer, openApp }) => {
+test("an idle ticket reminds its assignee, moves its follow-up, and is then escalated", async ({
+  startServer,
+  openApp,
+}) => {
   const server = await startServer();
   const { tom, omar, ada, it } = await createCompany(server);
   const ticket = await raise(tom, it);
@@ -74,7 +84,7 @@ test("an idle ticket reminds its assignee, moves its follow-up, and is then esca
   server.clock.advance(25 * hour);
   await server.app.subjects.tickets.runFollowUp();
   await expect(agent.getByTestId("ticket-1")).toContainText("Overdue");
-  await agent.getByTestId("banner").click();
+  await agent.getByTestId("notification-banner").click();
   await expect(agent.getByText("Reminder sent to Omar")).toBeVisible();
   const { dueAt } = await omar.get(pathOf(ticket));
   expect(Date.parse(dueAt) - Date.parse(ticket.dueAt)).toBeGreaterThanOrEqual(25 * hour);
@@ -92,7 +102,10 @@ test("an idle ticket reminds its assignee, moves its follow-up, and is then esca
   await expect(admin.getByTestId("ticket-1")).toContainText("Escalated");
 });
 
-test("an internal note, even one left unfinished, never reaches the requester", async ({ company, openApp }) => {
+test("an internal note, even one left unfinished, never reaches the requester", async ({
+  company,
+  openApp,
+}) => {
   const { tom, omar, priya, ada, lea, it } = company;
   await ada.post("/admin/departments", { name: "Payroll", acceptsTickets: true, agentIds: [lea.id] });
   const ticket = await raise(tom, it);
@@ -123,7 +136,10 @@ test("an internal note, even one left unfinished, never reaches the requester", 
   expect(await numbersIn(lea)).toEqual([1]);
 });
 
-test("offline, tickets stay readable and /ticket makes one ticket on reconnecting", async ({ company, openApp }) => {
+test("offline, tickets stay readable and /ticket makes one ticket on reconnecting", async ({
+  company,
+  openApp,
+}) => {
   const { tom, omar, it, channel } = company;
   await reply(omar, await raise(tom, it), "A new one is on its way");
   const page = await openApp(tom, { path: "chats" });

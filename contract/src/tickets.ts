@@ -1,7 +1,7 @@
 import { chatLimits, messageBodyField, type ConversationSummary } from "./chat";
 import type { IsoTime, Translatable } from "./common";
 import { idField, pageQuerySchema, wholeNumberField, yup } from "./fields";
-import { agentsTurnStatuses, ticketStatuses, type TicketStatus } from "./ticket-status";
+import { agentsTurnStatuses, ticketStatuses, type TicketMove, type TicketStatus } from "./ticket-status";
 
 export * from "./ticket-command";
 export * from "./ticket-status";
@@ -165,7 +165,7 @@ export type TicketHappening =
   | { kind: "assigned"; assigneeId: string | null }
   /** Its assignee was deactivated or left the department. */
   | { kind: "returned"; assigneeId: string }
-  | { kind: "status"; status: TicketStatus }
+  | { kind: "status"; status: TicketStatus; move: TicketMove }
   | { kind: "reminded"; assigneeId: string | null; audience: "agents" | "admins" | "both_sides" }
   | { kind: "escalated"; missCount: number };
 

@@ -1,8 +1,4 @@
-import type {
-  TicketHappening,
-  TicketLineCode,
-  TicketStatus,
-} from "@business-messaging/contract";
+import type { TicketHappening, TicketLineCode, TicketStatus } from "@business-messaging/contract";
 import type { SystemLineDraft } from "../chat/chat";
 import type { TicketState } from "../db/tables/tickets";
 import type { Push, PushPayload } from "../notifications/push-gateway";
@@ -80,12 +76,11 @@ const statusLines: Partial<Record<TicketStatus, TicketLineCode>> = {
 /** What the thread says of a change. Reminders stay out of it, so that they never make it unread. */
 export function linesFor({ after: ticket, moment, happenings, reply }: Revision): SystemLineDraft[] {
   const { roster, actorId } = moment;
-  const wasAssigned = happenings.some(({ kind }) => kind === "assigned");
   const codeOf = (happening: TicketHappening): TicketLineCode | undefined => {
     if (happening.kind === "moved") return "ticket_moved";
     if (happening.kind === "assigned" && happening.assigneeId) return "ticket_assigned";
     if (happening.kind !== "status" || reply) return undefined;
-    return happening.status === "in_progress" && wasAssigned ? undefined : statusLines[happening.status];
+    return happening.move === "assign" ? undefined : statusLines[happening.status];
   };
   return happenings.flatMap((happening) => {
     const code = codeOf(happening);

@@ -131,7 +131,7 @@ export class Revision {
     const { now } = this.moment;
     this.refuseIfClosed();
     const status = move && statusAfter(draft.status, move);
-    if (!status) throw new Refusal("ticket_move_not_allowed", { from: draft.status });
+    if (!move || !status) throw new Refusal("ticket_move_not_allowed", { from: draft.status });
     if (status === draft.status) return;
     const days = daysUntilClosed[status];
     draft.status = status;
@@ -139,7 +139,7 @@ export class Revision {
     if (status !== "closed") draft.resolvedAt = status === "resolved" ? now : null;
     if (!agentsTurnStatuses.includes(status)) draft.unansweredSince = null;
     if (isFinished(status)) draft.dueFrom = null;
-    this.happenings.push({ kind: "status", status });
+    this.happenings.push({ kind: "status", status, move });
   }
 
   private agentActed(): this {

@@ -20,19 +20,39 @@ import { radius, space } from "@/core/theme";
 /** Up to this many are one tap away; more go in a searchable picker. */
 const chipCount = 8;
 
-export function DepartmentField({ name, departments }: { name: string; departments: Department[] }): ReactNode {
+export function DepartmentField({
+  name,
+  departments,
+}: {
+  name: string;
+  departments: Department[];
+}): ReactNode {
   const { t } = useTranslation("tickets");
   const { value, error, set } = useBoundField<string>(name);
   const label = t("form.department");
   if (departments.length > chipCount)
-    return <PickerField name={name} label={label} options={departments.map(({ id, localName }) => ({ value: id, label: localName }))} />;
+    return (
+      <PickerField
+        name={name}
+        label={label}
+        options={departments.map(({ id, localName }) => ({ value: id, label: localName }))}
+      />
+    );
   return (
     <FieldFrame label={label} error={error}>
-      <Row wrap gap={0} role="radiogroup" aria-label={label} style={styles.chips}>
+      <View role="radiogroup" aria-label={label} style={styles.chips}>
         {departments.map(({ id, localName }) => (
-          <Chip key={id} role="radio" aria-checked={id === value} selected={id === value} label={localName} onPress={() => set(id)} style={styles.chip} />
+          <Chip
+            key={id}
+            role="radio"
+            aria-checked={id === value}
+            selected={id === value}
+            label={localName}
+            onPress={() => set(id)}
+            style={styles.chip}
+          />
         ))}
-      </Row>
+      </View>
     </FieldFrame>
   );
 }
@@ -46,14 +66,32 @@ export function PhotoField({ name }: { name: string }): ReactNode {
       {photo ? (
         <View>
           <ServerImage path={photo.uri} label={t("detail.photo")} style={styles.preview} />
-          <IconButton variant="secondary" icon="trash-outline" label={t("form.removePhoto")} onPress={() => set(null)} style={styles.remove} />
+          <IconButton
+            variant="secondary"
+            icon="trash-outline"
+            label={t("form.removePhoto")}
+            onPress={() => set(null)}
+            style={styles.remove}
+          />
         </View>
       ) : (
         <Row wrap>
           {canTakePhoto && (
-            <Button variant="secondary" icon="camera-outline" label={t("form.takePhoto")} onPress={pickFrom("camera")} style={styles.source} />
+            <Button
+              variant="secondary"
+              icon="camera-outline"
+              label={t("form.takePhoto")}
+              onPress={pickFrom("camera")}
+              style={styles.source}
+            />
           )}
-          <Button variant="secondary" icon="image-outline" label={t("form.choosePhoto")} onPress={pickFrom("library")} style={styles.source} />
+          <Button
+            variant="secondary"
+            icon="image-outline"
+            label={t("form.choosePhoto")}
+            onPress={pickFrom("library")}
+            style={styles.source}
+          />
         </Row>
       )}
     </FieldFrame>
@@ -61,7 +99,7 @@ export function PhotoField({ name }: { name: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chips: { columnGap: space.sm },
+  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
   chip: { maxWidth: "100%" },
   preview: { height: 180, borderRadius: radius.card },
   remove: { position: "absolute", top: space.sm, end: space.sm },

@@ -13,13 +13,21 @@ import { selectTicket, type HeldTicket } from "@/store/tickets";
 import { Fact } from "./Fact";
 import { progressSteps, statusLooks } from "./status-looks";
 
-function Progress({ status }: { status: TicketStatus }): ReactNode {
+/** Amber's text colour is dark for the sake of contrast, and as a bar would pass for red. */
+function useStatusColor(status: TicketStatus): string {
   const { colors, tones } = useTheme();
-  const { tone, step } = statusLooks[status];
+  const { tone } = statusLooks[status];
+  return tone === "amber" ? colors.warning : tones[tone].text;
+}
+
+function Progress({ status }: { status: TicketStatus }): ReactNode {
+  const { colors } = useTheme();
+  const color = useStatusColor(status);
+  const { step } = statusLooks[status];
   return (
     <Row gap={space.xs} aria-hidden>
       {Array.from({ length: progressSteps }, (_, index) => (
-        <View key={index} style={[styles.step, { backgroundColor: index < step ? tones[tone].text : colors.border }]} />
+        <View key={index} style={[styles.step, { backgroundColor: index < step ? color : colors.border }]} />
       ))}
     </Row>
   );
@@ -27,15 +35,19 @@ function Progress({ status }: { status: TicketStatus }): ReactNode {
 
 /** The newest thing that someone wrote, unless that only repeats the subject. */
 function Preview({ ticket: { lastMessage: message, subject } }: { ticket: HeldTicket }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(["common", "chat"]);
   const me = useMe();
   if (!message?.body || message.system || message.body === subject) return null;
-  const text = message.senderId === me.id ? message.body : textFor(message, me.language);
+  const isMine = message.senderId === me.id;
+  const text = isMine ? message.body : textFor(message, me.language);
   return (
     <Row gap={space.xs}>
       {message.internal && <Icon name="lock-closed" size={13} tone="amber" />}
       <Text color="muted" numberOfLines={1} style={styles.grows}>
-        {t("labelWithValue", { label: message.senderName, value: text.replace(/\s+/g, " ") })}
+        {t("labelWithValue", {
+          label: isMine ? t("chat:you") : message.senderName,
+          value: text.replace(/\s+/g, " "),
+        })}
       </Text>
     </Row>
   );
@@ -44,7 +56,7 @@ function Preview({ ticket: { lastMessage: message, subject } }: { ticket: HeldTi
 function HeldTicketCard({ ticket }: { ticket: HeldTicket }): ReactNode {
   const { t } = useTranslation("tickets");
   const format = useFormat();
-  const { tones } = useTheme();
+  const color = useStatusColor(ticket.status);
   const { isOwn, subject, department, requester, assignee, status, due } = useTicketWords(ticket);
   const { id, number, unreadCount = 0 } = ticket;
   const spoken = [
@@ -63,7 +75,7 @@ function HeldTicketCard({ ticket }: { ticket: HeldTicket }): ReactNode {
       aria-label={format.list(spoken.flatMap((part) => part || []))}
       onPress={() => navigate("Ticket", { ticketId: id })}
     >
-      <View style={[styles.strip, { backgroundColor: tones[statusLooks[ticket.status].tone].text }]} />
+      <View style={[styles.strip, { backgroundColor: color }]} />
       <View style={styles.body}>
         <View style={styles.words}>
           <Row>
@@ -86,7 +98,7 @@ function HeldTicketCard({ ticket }: { ticket: HeldTicket }): ReactNode {
           </Row>
           <Preview ticket={ticket} />
         </View>
-        <Row wrap style={styles.facts}>
+        <Row wrap gap={10}>
           <Pill {...status} />
           {due && <Fact {...due} />}
           {(ticket.assigneeId || !isOwn) && <Fact icon="person-outline" label={assignee} />}
@@ -109,6 +121,5 @@ const styles = StyleSheet.create({
   words: { gap: space.xs },
   number: { fontWeight: "700" },
   grows: { flex: 1 },
-  facts: { columnGap: space.md },
   step: { flex: 1, height: 4, borderRadius: radius.round },
 });

@@ -4,14 +4,14 @@ import { ServerImage, Sheet, Touchable } from "@/components/ui";
 import { makeStyles, radius, space } from "@/core/theme";
 
 /** A thumbnail that opens the whole picture. */
-export function TicketPhoto({ path, isOwn }: { path: string; isOwn: boolean }): ReactNode {
+export function TicketPhoto({ path }: { path: string }): ReactNode {
   const { t } = useTranslation("tickets");
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
   const label = t("detail.photo");
   return (
     <>
-      <Touchable aria-label={label} onPress={() => setOpen(true)} style={[styles.thumbnail, isOwn && styles.own]}>
+      <Touchable aria-label={label} onPress={() => setOpen(true)} style={styles.thumbnail}>
         <ServerImage path={path} label="" style={styles.fill} />
       </Touchable>
       <Sheet visible={isOpen} layout="fill" title={label} onClose={() => setOpen(false)}>
@@ -23,16 +23,14 @@ export function TicketPhoto({ path, isOwn }: { path: string; isOwn: boolean }): 
 
 const useStyles = makeStyles(({ colors, tones }) => ({
   thumbnail: {
-    width: 220,
-    height: 150,
-    marginTop: space.md,
+    width: 52,
+    height: 52,
     overflow: "hidden",
-    borderRadius: radius.panel,
+    borderRadius: radius.field,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: tones.neutral.fill,
   },
-  own: { alignSelf: "flex-end" },
   fill: { flex: 1 },
   whole: { flex: 1, margin: space.md },
 }));

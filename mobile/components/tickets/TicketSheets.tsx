@@ -45,13 +45,12 @@ export function AssigneeSheet({ ticket, actions, onClose }: TicketSheetProps): R
   const { t } = useTranslation("tickets");
   const me = useMe();
   const query = ticketsApi.useAssigneesQuery(ticket.id);
-  if (query.error && !query.data)
+  if (!query.data)
     return (
       <Sheet visible title={t("detail.assignee")} onClose={onClose}>
         <QueryView query={query}>{() => null}</QueryView>
       </Sheet>
     );
-  if (!query.data) return null;
   const options: Option[] = [
     { value: me.id, label: t("detail.you", { name: me.displayName }), icon: "person" },
     ...query.data.items
@@ -73,12 +72,18 @@ export function AssigneeSheet({ ticket, actions, onClose }: TicketSheetProps): R
 
 export function DepartmentSheet({ ticket, actions, onClose }: TicketSheetProps): ReactNode {
   const { t } = useTranslation("tickets");
-  const others = useDirectory()?.departments.filter(({ id, acceptsTickets }) => acceptsTickets && id !== ticket.departmentId);
+  const others = useDirectory()?.departments.filter(
+    ({ id, acceptsTickets }) => acceptsTickets && id !== ticket.departmentId,
+  );
   return (
     <Picker
       visible
       title={t("move.department")}
-      options={others?.map(({ id, localName }) => ({ value: id, label: localName, icon: "briefcase-outline" }))}
+      options={others?.map(({ id, localName }) => ({
+        value: id,
+        label: localName,
+        icon: "briefcase-outline",
+      }))}
       onPick={({ value }) => void actions.moveTo(value)}
       onClose={onClose}
     />

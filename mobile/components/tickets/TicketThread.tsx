@@ -10,7 +10,6 @@ import { selectIsOnline } from "@/store/connection";
 import { useAppSelector } from "@/store/hooks";
 import { selectHistory } from "@/store/messages";
 import { ClosedFooter } from "./ComposerAccessories";
-import { TicketPhoto } from "./TicketPhoto";
 
 /** Offline, for a ticket whose thread was never opened on this device. */
 function RequestOnly({ ticket }: { ticket: Ticket }): ReactNode {
@@ -29,17 +28,18 @@ function RequestOnly({ ticket }: { ticket: Ticket }): ReactNode {
 }
 
 export function TicketThread({ ticket, messageId }: { ticket: Ticket; messageId?: string }): ReactNode {
-  const { id, channelId, photoUrl, status } = ticket;
+  const { id, channelId, status } = ticket;
   const isOwn = ticket.requesterId === useMe().id;
   const composer = useTicketComposer(ticket);
-  const isOutOfReach = useAppSelector((state) => !selectIsOnline(state) && !selectHistory(state, channelId).loaded);
+  const isOutOfReach = useAppSelector(
+    (state) => !selectIsOnline(state) && !selectHistory(state, channelId).loaded,
+  );
   if (isOutOfReach) return <RequestOnly ticket={ticket} />;
   return (
     <Conversation
       channelId={channelId}
       messageId={messageId}
       composer={composer}
-      header={photoUrl ? <TicketPhoto path={photoUrl} isOwn={isOwn} /> : undefined}
       footer={status === "closed" && <ClosedFooter ticketId={id} isOwn={isOwn} />}
     />
   );

@@ -1,4 +1,4 @@
-import type { TicketEvent } from "@business-messaging/contract";
+import type { TicketEvent, TicketMove } from "@business-messaging/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -18,6 +18,14 @@ const eventLooks: Record<Exclude<TicketEvent["kind"], "status">, { icon: IconNam
   escalated: { icon: "flame", tone: "red" },
 };
 
+/** A status that nobody chose is worded by what led to it. */
+const statusSentences: Partial<Record<TicketMove, "followed" | "replied" | "closed">> = {
+  assign: "followed",
+  agent_reply: "replied",
+  requester_reply: "replied",
+  time_out: "closed",
+};
+
 function useSentence(event: TicketEvent): string {
   const { t } = useTranslation("tickets");
   const departmentName = useDepartmentName();
@@ -32,7 +40,10 @@ function useSentence(event: TicketEvent): string {
     case "returned":
       return t("timeline.returned", names);
     case "status":
-      return event.actorId ? t("timeline.status", { ...names, status: t(`status.${event.status}`) }) : t("timeline.closed");
+      return t(`timeline.${statusSentences[event.move] ?? "status"}`, {
+        ...names,
+        status: t(`status.${event.status}`),
+      });
     case "reminded":
       return event.assigneeId && event.audience !== "both_sides"
         ? t("timeline.remindedAssignee", names)
@@ -82,7 +93,12 @@ export function Timeline({ ticketId }: { ticketId: string }): ReactNode {
               ))}
           </View>
           {query.hasNextPage && (
-            <Button variant="text" label={t("timeline.earlier")} loading={query.isFetching} onPress={query.fetchNextPage} />
+            <Button
+              variant="text"
+              label={t("timeline.earlier")}
+              loading={query.isFetching}
+              onPress={query.fetchNextPage}
+            />
           )}
         </>
       )}

@@ -6,7 +6,15 @@ import { TicketDetails } from "@/components/tickets/TicketDetails";
 import { AssigneeSheet, DepartmentSheet, StatusSheet } from "@/components/tickets/TicketSheets";
 import { TicketSummary } from "@/components/tickets/TicketSummary";
 import { TicketThread } from "@/components/tickets/TicketThread";
-import { EmptyState, ErrorState, FixedScreen, IconButton, LoadingState, QueryView, Sheet } from "@/components/ui";
+import {
+  EmptyState,
+  ErrorState,
+  FixedScreen,
+  IconButton,
+  LoadingState,
+  QueryView,
+  Sheet,
+} from "@/components/ui";
 import { navigate, useHeader, type ScreenProps } from "@/core/navigation";
 import { makeStyles, space, useLayout } from "@/core/theme";
 import { useTicketActions } from "@/hooks/useTicketActions";
@@ -29,6 +37,8 @@ function OpenTicket({ ticket, messageId }: { ticket: Ticket; messageId?: string 
   const actions = useTicketActions(ticket);
   const mayChange = useAppSelector(selectIsOnline) && ticket.mayWork && ticket.status !== "closed";
   const [open, setOpen] = useState<keyof typeof sheets | "details" | null>(null);
+  // Fetched ahead, so that the picker opens filled.
+  ticketsApi.useAssigneesQuery(ticket.id, { skip: !mayChange });
   const close = () => setOpen(null);
   const ChangeSheet = mayChange && open && open !== "details" && sheets[open];
 
@@ -36,12 +46,21 @@ function OpenTicket({ ticket, messageId }: { ticket: Ticket; messageId?: string 
     title: t("title", { number: ticket.number }),
     subtitle: isOwn ? department : `${department} · ${requester}`,
     actions: useMemo(
-      () => !isSideBySide && <IconButton icon="information-circle-outline" label={t("detail.details")} onPress={() => setOpen("details")} />,
+      () =>
+        !isSideBySide && (
+          <IconButton
+            icon="information-circle-outline"
+            label={t("detail.details")}
+            onPress={() => setOpen("details")}
+          />
+        ),
       [isSideBySide, t],
     ),
   });
 
-  const details = <TicketDetails ticket={ticket} onMove={mayChange ? () => setOpen("department") : undefined} />;
+  const details = (
+    <TicketDetails ticket={ticket} onMove={mayChange ? () => setOpen("department") : undefined} />
+  );
   return (
     <FixedScreen>
       <View style={styles.panes}>
@@ -50,7 +69,13 @@ function OpenTicket({ ticket, messageId }: { ticket: Ticket; messageId?: string 
           <TicketThread ticket={ticket} messageId={messageId} />
         </View>
         {isSideBySide && (
-          <ScrollView tabIndex={0} aria-label={t("detail.details")} role="region" style={styles.side} contentContainerStyle={styles.details}>
+          <ScrollView
+            tabIndex={0}
+            aria-label={t("detail.details")}
+            role="region"
+            style={styles.side}
+            contentContainerStyle={styles.details}
+          >
             {details}
           </ScrollView>
         )}
@@ -84,7 +109,11 @@ export function TicketScreen({ route }: ScreenProps<"Ticket">): ReactNode {
 export function TicketThreadScreen({ route }: ScreenProps<"TicketThread">): ReactNode {
   const { channelId, messageId } = route.params;
   const query = ticketsApi.useTicketOfThreadQuery(channelId);
-  return <QueryView query={query}>{({ id }) => <TicketScreen route={{ params: { ticketId: id, messageId } }} />}</QueryView>;
+  return (
+    <QueryView query={query}>
+      {({ id }) => <TicketScreen route={{ params: { ticketId: id, messageId } }} />}
+    </QueryView>
+  );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
