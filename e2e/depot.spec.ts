@@ -141,7 +141,7 @@ test("an admin stocks one item; of two who check out at once, one sees Out of st
   await admin.goto(admin.url().replace("grants", "orders"));
   await screenshot(admin, "admin-orders");
   await press(admin, "Cancel order");
-  await admin.getByRole("alertdialog").getByRole("button", { name: "Cancel order" }).click();
+  await admin.getByRole("dialog").getByRole("button", { name: "Cancel order" }).click();
   await expect(admin.getByText("No orders yet")).toBeVisible();
   for (const user of [tom, omar]) expect((await user.get("/coins")).balance).toBe(10);
 });

@@ -13,7 +13,7 @@ function buildServer(): void {
     bundle: true,
     platform: "node",
     target: "node20",
-    external: Object.keys({ ...dependencies, ...optionalDependencies }),
+    external: [...Object.keys({ ...dependencies, ...optionalDependencies }), "tsx"],
     logLevel: "warning",
   });
 }

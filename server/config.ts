@@ -13,6 +13,8 @@ export interface Config {
   modelsDir: string;
   /** Null where installing models is turned off. */
   modelsUrl: string | null;
+  /** What all translation processes together may hold. */
+  translationMemoryMb: number;
   /** The address that people open, for links in e-mail. */
   publicUrl: string | null;
   tls: { certFile: string; keyFile: string } | null;
@@ -79,6 +81,9 @@ export function loadConfig(env: Environment = process.env): Config {
       text("MODELS_DIR") ?? path.join(envPaths("business-messaging", { suffix: "" }).cache, "models"),
     ),
     modelsUrl: text("MODELS_URL") === "off" ? null : (url("MODELS_URL", "https", "http") ?? mozillaRegistry),
+    translationMemoryMb: Number(
+      checked("TRANSLATION_MEMORY_MB", "a number from 300 up", (value) => +value >= 300) ?? 900,
+    ),
     publicUrl: url("PUBLIC_URL", "https", "http")?.replace(/\/$/, "") ?? null,
     tls: certFile && keyFile ? { certFile, keyFile } : null,
     trustedProxies:

@@ -20,7 +20,8 @@ export function AddToCartButton({
       disabled={item.archived || inCart >= item.stock}
       onPress={() => {
         dispatch(itemAdded(item));
-        toast(t("added"));
+        // The item's own screen shows the count instead.
+        if (look.compact) toast(t("added"));
       }}
     />
   );

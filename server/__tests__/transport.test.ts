@@ -1,0 +1,74 @@
+import { execFileSync } from "node:child_process";
+import { once } from "node:events";
+import { readFileSync } from "node:fs";
+import { get } from "node:https";
+import { findProgram } from "../../scripts/support/programs";
+import { createCompany, createOrganization, createStorage, TestServer } from "./support";
+
+let server: TestServer;
+afterEach(() => server.close());
+
+(findProgram("openssl") ? test : test.skip)(
+  "HTTPS and WSS work with a certificate, and plain HTTP does not",
+  async () => {
+    server = await TestServer.start();
+    const { tom, channel } = await createCompany(server);
+    await server.stop();
+    const [cert, key] = ["cert.pem", "key.pem"].map((name) => `${server.storage.env.DATA_DIR}/${name}`);
+    const subject = "-subj /CN=test -addext subjectAltName=IP:127.0.0.1";
+    execFileSync(
+      "openssl",
+      [...`req -x509 -newkey rsa:2048 -nodes ${subject}`.split(" "), "-out", cert, "-keyout", key],
+      { stdio: "ignore" },
+    );
+    server = await TestServer.start({
+      storage: server.storage,
+      env: { TLS_CERT_FILE: cert, TLS_KEY_FILE: key },
+    });
+    const ca = readFileSync(cert);
+
+    const [response] = await once(get(`${server.url}/app/`, { ca, agent: false }), "response");
+    response.resume();
+    expect(response.statusCode).toBe(200);
+    expect(response.headers).toMatchObject({
+      "strict-transport-security": expect.stringContaining("max-age"),
+      "content-security-policy": expect.stringContaining("default-src 'self'"),
+      "x-content-type-options": "nosniff",
+      "referrer-policy": "no-referrer",
+    });
+    const socket = await tom.on(server).connect({ ca });
+    expect(socket.ws.url).toMatch(/^wss:/);
+    expect(await socket.send(channel.id, "Hello")).toMatchObject({ type: "message.ack" });
+    await expect(fetch(`${server.url.replace("https", "http")}/health`)).rejects.toThrow();
+  },
+);
+
+test.each([
+  ["believed from a named proxy", "127.0.0.1", 200],
+  ["ignored from anyone else", "127.0.0.2", 429],
+])("a forwarded client address is %s", async (_, TLS_PROXY, statusForAnother) => {
+  server = await TestServer.start({ env: { TLS_PROXY, RATE_LIMIT_FACTOR: "0.002" } });
+  const statusFrom = async (address: string) =>
+    (await server.anonymous.request("GET", "/health", undefined, { "x-forwarded-for": address })).status;
+  for (let call = 0; call < 3; call++) expect(await statusFrom("127.9.0.1")).toBe(200);
+  expect(await statusFrom("127.9.0.1")).toBe(429);
+  expect(await statusFrom("127.9.0.2")).toBe(statusForAnother);
+});
+
+test("fifty phones behind one address all sign in and work under the default limits", async () => {
+  server = await TestServer.start({ storage: await createStorage(), env: { RATE_LIMIT_FACTOR: "1" } });
+  const { addUser } = await createOrganization(server);
+  const password = "one shared password";
+  const staff = await Promise.all(
+    Array.from({ length: 50 }, (_, index) => addUser(`Member ${index}`, { password })),
+  );
+  const answered = await Promise.all(
+    staff.map(async (member) => {
+      await server.anonymous.post("/auth/login", { email: member.email, password });
+      await member.connect();
+      for (let call = 0; call < 25; call++) await member.get("/me");
+      return member.id;
+    }),
+  );
+  expect(answered).toHaveLength(50);
+}, 90_000);
