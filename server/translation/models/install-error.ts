@@ -1,16 +1,8 @@
-export type InstallFailure =
-  | "disabled"
-  | "unreachable"
-  | "bad_registry"
-  | "not_offered"
-  | "missing_file"
-  | "interrupted"
-  | "corrupt"
-  | "disk";
+import type { InstallFailureReason } from "@business-messaging/contract";
 
 export class ModelInstallError extends Error {
   constructor(
-    readonly reason: InstallFailure,
+    readonly reason: InstallFailureReason,
     message: string,
     cause?: unknown,
   ) {

@@ -1,7 +1,7 @@
 import { existsSync, readFileSync, symlinkSync } from "node:fs";
 import path from "node:path";
+import { memoryMegabytes } from "../../../../bench/support/usage";
 import { chrF2 } from "../../../../bench/translation/chrf";
-import { memoryMb } from "../../../../bench/translation/speed-probes";
 import { startStock } from "../../../../bench/translation/stock";
 import { startEngine, temporaryFolder } from "./support";
 
@@ -69,9 +69,10 @@ test("chrF2 weighs recall over precision", () => {
       const pids = new Set();
       for (const from of languages) {
         expect(await translate(["Olá equipe"], { from })).toEqual(["Hello team"]);
-        expect(memoryMb(engine.childPids(), "VmHWM")).toBeLessThan(900);
+        expect(memoryMegabytes(engine.childPids()[0], "VmHWM")).toBeLessThan(900);
         if (from <= languages[17]) pids.add(engine.childPids()[0]);
-        if (from === languages[17]) expect(memoryMb(engine.childPids(), "VmRSS")).toBeGreaterThan(18 * 30);
+        if (from === languages[17])
+          expect(memoryMegabytes(engine.childPids()[0], "VmRSS")).toBeGreaterThan(18 * 30);
       }
       expect(pids.size).toBe(1);
     },
