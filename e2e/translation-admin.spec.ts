@@ -95,3 +95,24 @@ test("an admin keeps the glossary and corrects a translated name", async ({ star
   await expect(page.getByTestId("language-fr")).toContainText("Ready");
   await screenshot(page, "languages-wide");
 });
+
+test("the user editor marks a language with no model before it is chosen, and says how to get one", async ({
+  startServer,
+  openApp,
+}) => {
+  const server = await startServer({ translation: { engine: new ScriptedEngine(String, () => false) } });
+  const { ada } = await createOrganization(server);
+  const page = await openApp(ada, { server, path: "admin" });
+  await expect(page.getByRole("button", { name: "Languages your staff speak: English" })).toBeVisible();
+  await screenshot(page, "first-run");
+  await page.getByTestId("menu-AdminUsers").click();
+  await page.getByRole("button", { name: /^Add/ }).first().click();
+  await page.getByRole("button", { name: "Default language: English" }).click();
+  const french = page.getByRole("radio", { name: /Français/ });
+  await expect(french).toContainText("No translation model");
+  await screenshot(page, "user-language-picker");
+  await french.click();
+  await expect(page.getByText("Downloading models is turned off on this server.")).toBeVisible();
+  await page.getByText(/Install Apertium/).scrollIntoViewIfNeeded();
+  await screenshot(page, "user-language-missing");
+});

@@ -41,7 +41,12 @@ function createTranslator(
   const engines = engine
     ? { models: engine }
     : {
-        models: createModelEngine({ modelsDir: config.modelsDir, store, log }),
+        models: createModelEngine({
+          modelsDir: config.modelsDir,
+          memoryCapMb: config.translationMemoryMb,
+          store,
+          log,
+        }),
         apertium: createApertiumEngine(),
       };
   return createTextTranslator({

@@ -29,6 +29,8 @@ export function capitalise(text: string): string {
 
 /** Locale scripts that Unicode knows under other names, or that are in use side by side. */
 const unicodeScripts: Record<string, string[]> = {
+  Latf: ["Latn"],
+  Latg: ["Latn"],
   Hans: ["Han"],
   Hant: ["Han"],
   Jpan: ["Han", "Hiragana", "Katakana"],
@@ -56,7 +58,7 @@ export function writingOf(language: string): Writing {
     const foreign = String.raw`[^\P{L}${own}\p{sc=Latin}\p{sc=Common}µ]`;
     const isUnspaced = names[0] === "Han";
     writing = {
-      isLatin: script === "Latn",
+      isLatin: names[0] === "Latn",
       isUnspaced,
       fullStop: isUnspaced ? "。" : script === "Deva" || script === "Beng" ? "।" : ".",
       ownLetters: new RegExp(`[${own}]`, "gu"),

@@ -65,7 +65,7 @@ async function translateWhole(sentence: Masked, { from, to, isRough, run }: Hop)
     const input = wrap(disguised.input);
     let fault: Fault | null | undefined = faults.get(input);
     if (!fault) {
-      const output = unwrap(((await run(input)) ?? "").replace(/[^\S\u00a0\u202f]+/g, " ").trim());
+      const output = unwrap(((await run(input)) ?? "").replace(/[\p{Cc} \u2028\u2029]+/gu, " ").trim());
       const result = output ? disguised.read(output) : undefined;
       fault = result
         ? findFault(disguised.withoutStandIns, from, result.withoutStandIns, to)

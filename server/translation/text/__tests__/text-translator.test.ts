@@ -146,7 +146,7 @@ describe("the writer's layout and style are kept", () => {
 
   test("every language that can be chosen can be written in", async () => {
     const { translate } = pipeline();
-    for (const language of [...Object.keys(languageNames), "xx", "sat", "mni"]) {
+    for (const language of [...Object.keys(languageNames), "xx", "sat", "mga"]) {
       expect(await translate("Table 12 now", language)).toBe("Table 12 now");
     }
   });
