@@ -47,6 +47,17 @@ export interface AppNotification {
   preview?: Translatable;
 }
 
+/** A message's own words and nothing else of it. A celebration may have none. */
+export function previewOf({
+  body,
+  sourceLang,
+  translations,
+  translationState,
+  rough,
+}: Translatable): Translatable | undefined {
+  return body ? { body, sourceLang, translations, translationState, rough } : undefined;
+}
+
 /** What a member can switch off. `channels` is the ordinary messages, which are announced but never recorded. */
 export const notificationTopics = [
   "targeted",

@@ -15,10 +15,10 @@ beforeEach(async () => {
 
 async function sendNumbered(count: number, from = 1) {
   const socket = await company.omar.connect();
-  const acks = [];
-  for (let number = from; number < from + count; number++)
-    acks.push(await socket.send(channelId, `Note ${number}`));
-  return acks;
+  socket.ws.setMaxListeners(0);
+  return Promise.all(
+    Array.from({ length: count }, (_, index) => socket.send(channelId, `Note ${from + index}`)),
+  );
 }
 
 describe("unread counts", () => {

@@ -1,3 +1,4 @@
+import { Agent } from "node:http";
 import { setTimeout as sleep } from "node:timers/promises";
 import WebSocket from "ws";
 import { eventually, type TestServer, type TestUser } from "../../server/__tests__/support";
@@ -58,7 +59,7 @@ export class TestDevice {
     const requireNetwork = () => {
       if (!this.hasNetwork) throw new ApiError({ code: "unreachable", status: 0 });
     };
-    api.defaults.proxy = false;
+    Object.assign(api.defaults, { proxy: false, httpAgent: new Agent() });
     api.interceptors.request.use((request: object) => (requireNetwork(), request));
     api.interceptors.response.use(async (response: any) => {
       await this.holdAnswer(response.config.url);

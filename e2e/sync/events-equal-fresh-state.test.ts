@@ -87,6 +87,7 @@ async function play(steps: Step[]) {
 
   async function send(user: TestUser, channelId: string, body: string, extra = {}) {
     if (!sockets.has(user)) sockets.set(user, await user.connect());
+    sockets.get(user)!.ws.setMaxListeners(0);
     return sockets.get(user)!.send(channelId, body, extra);
   }
 

@@ -1,11 +1,16 @@
 import type { TestClient } from "../../server/__tests__/support";
 import type { TestDevice } from "./device";
 
-/** A translation raises a message's version but is sent only to that language's readers, so versions may differ. */
+const mayDiffer = [
+  // A translation raises it, but is sent only to that language's readers.
+  "version",
+  // The app counts on from it.
+  "countedThrough",
+  // A colleague's change of role is not sent to the whole channel, so this waits for the next catch-up.
+  "memberCount",
+];
 const comparable = (value: unknown) =>
-  JSON.parse(
-    JSON.stringify(value, (key, part) => (key === "version" || key === "countedThrough" ? undefined : part)),
-  );
+  JSON.parse(JSON.stringify(value, (key, part) => (mayDiffer.includes(key) ? undefined : part)));
 
 const byId = (items: { id: string }[]) => Object.fromEntries(items.map((item) => [item.id, item]));
 
@@ -52,5 +57,10 @@ export async function expectFreshState(device: TestDevice, user: TestClient) {
   }
 
   const allowed = new Set(JSON.stringify([[...histories], state.outbox]).match(markPattern));
-  expect((device.everything.match(markPattern) ?? []).filter((mark) => !allowed.has(mark))).toEqual([]);
+  const leaks = [...Object.entries(state), ...device.storage].flatMap(([place, held]) =>
+    (JSON.stringify(held).match(markPattern) ?? [])
+      .filter((mark) => !allowed.has(mark))
+      .map((mark) => `${mark} in ${place}`),
+  );
+  expect(leaks).toEqual([]);
 }

@@ -25,7 +25,8 @@ export const draftsSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder.addCase(channelLost, (state, { payload: channelId }) => {
-      delete state[channelId];
+      // A conversation can have further drafts, such as `<id>:note`.
+      for (const draftId of Object.keys(state)) if (draftId.startsWith(channelId)) delete state[draftId];
     }),
 });
 

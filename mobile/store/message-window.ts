@@ -12,9 +12,13 @@ export interface MessageWindow {
   newerCursor: string | null;
 }
 
+/** A translation into someone else's language raises a message's version and changes nothing for this reader. */
+const contentOf = (value: unknown): string =>
+  JSON.stringify(value, (key, part: unknown) => (key === "version" ? undefined : part));
+
 /** Keeps an object's identity, and so its row's rendering, when a fetch brings nothing new. */
 export function keepIfSame<Value>(held: Value | undefined, fetched: Value): Value {
-  return held !== undefined && JSON.stringify(held) === JSON.stringify(fetched) ? held : fetched;
+  return held !== undefined && contentOf(held) === contentOf(fetched) ? held : fetched;
 }
 
 function timeAt({ ids, byId }: MessageWindow, index: number): string {
@@ -32,9 +36,9 @@ export function putMessage(window: MessageWindow, message: Message, source: "fra
   const held = window.byId[message.id];
   if (held) {
     // At one version a fetch wins, since it is sure to be in the reader's present language.
-    if (message.version > held.version) window.byId[message.id] = message;
-    else if (message.version === held.version && source === "fetch")
+    if (source === "fetch" && message.version >= held.version)
       window.byId[message.id] = keepIfSame(held, message);
+    else if (message.version > held.version) window.byId[message.id] = message;
   } else if (covers(window, message)) {
     let index = window.ids.length;
     while (index > 0 && timeAt(window, index - 1) > message.createdAt) index -= 1;

@@ -1,12 +1,8 @@
-import type { AppNotification, Message, Translatable } from "@business-messaging/contract";
+import { previewOf, type AppNotification, type Message } from "@business-messaging/contract";
 import type { Chat } from "../chat/chat";
 import type { Caller } from "../http/route";
 import { toIso } from "../platform/clock";
 import type { Notice } from "./push-gateway";
-
-function previewOf({ body, sourceLang, translations, translationState, rough }: Message): Translatable {
-  return { body, sourceLang, translations, translationState, rough };
-}
 
 function distinct(ids: readonly (string | null)[]): string[] {
   return [...new Set(ids)].filter((id) => id !== null);
@@ -44,6 +40,6 @@ export function toNotification({ roster }: Caller, notice: Notice, message?: Mes
     messageId: notice.messageId ?? undefined,
     ticketId: notice.ticketId ?? undefined,
     values: JSON.parse(notice.details),
-    preview: message?.body ? previewOf(message) : undefined,
+    preview: message && previewOf(message),
   };
 }

@@ -4,12 +4,13 @@ import {
   type NotificationFrame,
   type NotificationKind,
 } from "@business-messaging/contract";
+import { sql } from "kysely";
+import { givenRows } from "../chat/given-rows";
 import type { Core } from "../core";
-import { rowsPerStatement } from "../db/columns";
 import type { NotificationRow } from "../db/tables/notifications";
 import type { Transaction } from "../db/transaction";
 import { minute } from "../platform/clock";
-import { chunked, groupBy } from "../platform/collections";
+import { groupBy } from "../platform/collections";
 import { newId } from "../platform/ids";
 
 export interface PushPayload extends Pick<AppNotification, "kind" | "channelId" | "messageId" | "ticketId"> {
@@ -60,8 +61,25 @@ const mailedKinds: readonly NotificationKind[] = [
   "message.reminder",
 ];
 
-/** Each read is one more branch of an OR, and SQLite limits how deep those nest. */
-const readsPerStatement = 200;
+const rowColumns = {
+  userId: "text",
+  id: "text",
+  orgId: "text",
+  kind: "text",
+  actorId: "text",
+  channelId: "text",
+  messageId: "text",
+  ticketId: "text",
+  details: "text",
+  createdAt: "bigint",
+  mailDueAt: "bigint",
+} as const;
+const rowColumnNames = sql.raw(
+  Object.keys(rowColumns)
+    .map((name) => `"${name}"`)
+    .join(),
+);
+const readColumns = { userId: "text", channelId: "text", through: "bigint" } as const;
 
 /** Tells each user's devices which of their notifications no longer count as unread. */
 export function announceCleared(tx: Transaction, rows: readonly { userId: string; id: string }[]): void {
@@ -125,8 +143,9 @@ export function createPushGateway(core: Core): PushGateway {
         const mailDueAt = isMailed ? now + notificationLimits.digestAfterMinutes * minute : null;
         return userIds.map((userId) => ({ ...notice, userId, mailDueAt }));
       });
-      for (const chunk of chunked(rows, rowsPerStatement))
-        await tx.db.insertInto("notifications").values(chunk).execute();
+      await sql`
+        insert into notifications (${rowColumnNames})
+        select * from ${givenRows(core.engine, rows, rowColumns)}`.execute(tx.db);
       tx.publish({ type: "notifications.recorded", pushes: recorded });
     },
 
@@ -140,23 +159,13 @@ export function createPushGateway(core: Core): PushGateway {
     },
 
     async markRead(tx, reads) {
-      for (const chunk of chunked(reads, readsPerStatement)) {
-        const seen = await tx.db
-          .updateTable("notifications")
-          .set({ readAt: core.clock.now(), mailDueAt: null })
-          .where("readAt", "is", null)
-          .where("userId", "in", [...new Set(chunk.map((read) => read.userId))])
-          .where((eb) =>
-            eb.or(
-              chunk.map(({ userId, channelId, through }) =>
-                eb.and({ userId, channelId }).and("createdAt", "<=", through),
-              ),
-            ),
-          )
-          .returning(["userId", "id"])
-          .execute();
-        announceCleared(tx, seen);
-      }
+      const { rows } = await sql<{ userId: string; id: string }>`
+        update notifications set "readAt" = ${core.clock.now()}, "mailDueAt" = null
+        from ${givenRows(core.engine, reads, readColumns)}
+        where notifications."readAt" is null and notifications."userId" = given."userId"
+          and notifications."channelId" = given."channelId" and notifications."createdAt" <= given.through
+        returning notifications."userId", notifications.id`.execute(tx.db);
+      announceCleared(tx, rows);
     },
   };
 }

@@ -1,9 +1,9 @@
-import { mayAnnounce, type AppNotification, type Message } from "@business-messaging/contract";
+import { mayAnnounce, previewOf, type AppNotification, type Message } from "@business-messaging/contract";
 import { addListener, isAnyOf, type UnknownAction } from "@reduxjs/toolkit";
 import type { Stop, Timings } from "@/core/connection/platform";
 import { Timer } from "@/core/connection/timer";
 import type { AppStore, RootState } from "@/store";
-import { announcementsQueued, bannerRaised, type Announcement } from "@/store/banner";
+import { announcementsQueued, bannerRaised, recordedIn, type Announcement } from "@/store/banner";
 import { frameReceived } from "@/store/events";
 import { selectIsOnScreen } from "@/store/messages";
 import { announced, markNotificationsSeen, summaryFetched } from "@/store/notifications";
@@ -24,36 +24,26 @@ function isOrdinary({ channels, session }: RootState, message: Message): boolean
 
 function fromMessage(message: Message): Announcement {
   const { id, createdAt, channelId, senderName: actorName } = message;
-  const preview = message.body ? message : undefined;
+  const preview = previewOf(message);
   return { id, kind: "message.channel", createdAt, channelId, messageId: id, actorName, values: {}, preview };
 }
 
-/** The message's translation may have arrived before its notification did. */
-function withHeldText({ messages, channels }: RootState, notification: AppNotification): Announcement {
-  const { channelId = "", messageId = "", preview } = notification;
+/** The message's translation, edit or deletion may have arrived before its notification did. */
+function withHeldText({ messages, channels }: RootState, notification: AppNotification): Announcement[] {
+  const { channelId = "", messageId = "" } = notification;
   const held = messages.conversations[channelId]?.byId[messageId] ?? channels.byId[channelId]?.lastMessage;
-  return preview?.translationState === "pending" && held?.id === messageId
-    ? { ...notification, preview: held }
-    : notification;
+  if (held?.id !== messageId) return [notification];
+  return held.deletedAt ? [] : [{ ...notification, preview: previewOf(held) }];
 }
 
 function candidatesOf(state: RootState, action: UnknownAction): Announcement[] {
+  if (summaryFetched.match(action)) return recordedIn(action.payload.answer, action.payload.raced);
   const frame = frameReceived.match(action) ? action.payload : null;
-  if (frame?.type === "message.new")
-    return isOrdinary(state, frame.message) ? [fromMessage(frame.message)] : [];
-  const recorded = summaryFetched.match(action)
-    ? [...action.payload.answer.unread]
-        .reverse()
-        .concat(
-          action.payload.raced.flatMap((each) =>
-            each.type === "notification.new" ? each.notifications : [],
-          ),
-        )
-    : frame?.type === "notification.new"
-      ? frame.notifications
-      : [];
-  const cleared = new Set(state.notifications.clearedIds);
-  return recorded.filter(({ id }) => !cleared.has(id)).map((each) => withHeldText(state, each));
+  if (frame?.type === "notification.new")
+    return frame.notifications.flatMap((each) => withHeldText(state, each));
+  return frame?.type === "message.new" && isOrdinary(state, frame.message)
+    ? [fromMessage(frame.message)]
+    : [];
 }
 
 /** Decides what raises the banner and when, and marks as seen the notifications of the conversation on screen. */
@@ -63,11 +53,11 @@ export function startAnnouncer({ dispatch, getState, subscribe }: AppStore, timi
 
   function hear(action: UnknownAction): void {
     const state = getState();
-    const { settings, announcedIds } = state.notifications;
+    const { settings, announcedIds, clearedIds } = state.notifications;
     // With no settings yet nothing may sound; the summary that brings them also brings what is unread.
     if (!settings) return;
     const candidates = new Map(candidatesOf(state, action).map((each) => [each.id, each]));
-    for (const id of announcedIds) candidates.delete(id);
+    for (const id of [...announcedIds, ...clearedIds]) candidates.delete(id);
     const fresh = [...candidates.values()];
     const recordedIds = fresh.filter(({ kind }) => kind !== "message.channel").map(({ id }) => id);
     if (recordedIds.length > 0) dispatch(announced(recordedIds));
@@ -82,7 +72,12 @@ export function startAnnouncer({ dispatch, getState, subscribe }: AppStore, timi
       gather.set(timings.gatherMs, raiseWhenReady);
       patience.set(timings.translationMs, raiseWhenReady);
     }
-    dispatch(announcementsQueued(wanted));
+    dispatch(
+      announcementsQueued({
+        announcements: wanted,
+        raced: summaryFetched.match(action) ? action.payload.raced : [],
+      }),
+    );
   }
 
   function raiseWhenReady(): void {

@@ -52,7 +52,7 @@ const useStyles = makeStyles(({ colors }) => ({
     position: "absolute",
     start: space.md,
     end: space.md,
-    alignItems: "center",
+    alignItems: "flex-end",
     pointerEvents: "box-none",
   },
   card: {
@@ -61,7 +61,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingEnd: space.xs,
     borderRadius: radius.panel,
     borderWidth: 1,
-    borderColor: colors.fieldBorder,
+    borderColor: colors.accent,
     backgroundColor: colors.card,
     boxShadow: `0 8px 24px ${colors.shadow}, 0 2px 8px ${colors.shadow}`,
     overflow: "hidden",

@@ -1,11 +1,12 @@
-import { useEffect, useMemo, type ReactNode } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useLayoutEffect, useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button, IconButton, QueryList, Row, Text, toastError } from "@/components/ui";
 import { navigate, useHeader } from "@/core/navigation";
 import { useLiveNotifications } from "@/hooks/useLiveNotifications";
 import { notificationsApi } from "@/services/notifications";
-import { bannerDismissed } from "@/store/banner";
+import { bannerDismissed, selectBanner } from "@/store/banner";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { markNotificationsSeen, selectUnreadNotificationCount } from "@/store/notifications";
 import { NotificationRow } from "./NotificationRow";
@@ -28,7 +29,18 @@ export function NotificationsScreen(): ReactNode {
     [t],
   );
   useHeader({ actions });
-  useEffect(() => void dispatch(bannerDismissed()), [dispatch]);
+
+  // The list says it already.
+  const isFocused = useIsFocused();
+  const isBannerListed = useAppSelector(
+    (state) =>
+      state.connection.inForeground &&
+      selectBanner(state).length > 0 &&
+      selectBanner(state).every(({ kind }) => kind !== "message.channel"),
+  );
+  useLayoutEffect(() => {
+    if (isFocused && isBannerListed) dispatch(bannerDismissed());
+  }, [dispatch, isFocused, isBannerListed]);
 
   const header = count > 0 && (
     <Row wrap style={styles.summary}>
