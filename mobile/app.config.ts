@@ -25,7 +25,7 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: brandBlue },
   },
   plugins: [
-    "expo-secure-store",
+    ["expo-secure-store", { faceIDPermission: false }],
     // The app sets its own direction from the member's language, whatever the phone's is.
     ["expo-localization", { supportsRTL: false }],
     ["expo-notifications", { icon: "./assets/mark.png", color: brandBlue }],

@@ -35,15 +35,19 @@ export function dateLocaleOf(language: string): Locale {
   return dateLocales.get(language) ?? enUS;
 }
 
+/** Makes a language's words available, as to `i18n.getFixedT`, without switching to it. */
+export async function loadLanguage(language: InterfaceLanguage): Promise<void> {
+  if (language === "en" || dateLocales.has(language)) return;
+  const { dateLocale, catalogues } = await loadLanguagePack(language);
+  for (const [namespace, catalogue] of Object.entries(catalogues)) {
+    i18n.addResourceBundle(language, namespace, catalogue);
+  }
+  dateLocales.set(language, dateLocale);
+}
+
 /** Loads a language if need be and switches to it, unless another was asked for meanwhile. */
 export async function applyLanguage(language: InterfaceLanguage): Promise<void> {
   wanted = language;
-  if (language !== "en" && !dateLocales.has(language)) {
-    const { dateLocale, catalogues } = await loadLanguagePack(language);
-    for (const [namespace, catalogue] of Object.entries(catalogues)) {
-      i18n.addResourceBundle(language, namespace, catalogue);
-    }
-    dateLocales.set(language, dateLocale);
-  }
+  await loadLanguage(language);
   if (wanted === language && i18n.language !== language) await i18n.changeLanguage(language);
 }
