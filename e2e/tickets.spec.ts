@@ -3,7 +3,7 @@ import sharp from "sharp";
 import { createCompany } from "../server/__tests__/support";
 import { hour } from "../server/platform/clock";
 import { numbersIn, pathOf, raise, reply } from "../server/tickets/__tests__/support";
-import { bubble, button, composer, send, sheet } from "./chat-page";
+import { act, bubble, button, composer, post, send, sheet } from "./chat-page";
 import { desktop, expect, screenshot, test } from "./support";
 import { wordsOf } from "./support/words";
 
@@ -160,4 +160,16 @@ test("offline, tickets stay readable and /ticket makes one ticket on reconnectin
   await expect(page.getByTestId("ticket-2")).toContainText("the freezer alarm keeps ringing");
   expect(await numbersIn(omar, "view=queue&sort=age")).toEqual([1, 2]);
   expect((await omar.get(`/channels/${channel.id}/messages`)).items).toEqual([]);
+});
+
+test("a message becomes a request, with none of its text in the address", async ({ company, openApp }) => {
+  const { ines, tom, channel } = company;
+  await post(ines, channel.id, "El congelador gotea");
+  const page = await openApp(tom, { path: "chats" });
+  await page.getByTestId("channel-row").click();
+  await act(page, bubble(page, "[en] El congelador gotea"), "Make a request from this message");
+  await expect(page.getByLabel("Description")).toHaveValue("[en] El congelador gotea");
+  expect(page.url()).not.toContain("congelador");
+  await button(page, "Send request").click();
+  await expect(summary(page)).toContainText("El congelador gotea");
 });

@@ -131,7 +131,7 @@ export interface TicketNote extends Translatable {
   createdAt: IsoTime;
 }
 
-/** `attention` is what waits for the reader: theirs or nobody's and unanswered or overdue, or escalated to them. */
+/** `attention` is what waits for the reader: not yet taken, theirs and unanswered or overdue, or escalated to them. */
 export const queueFilters = ["all", "attention", "mine", "unassigned", "overdue", "escalated"] as const;
 export type QueueFilter = (typeof queueFilters)[number];
 

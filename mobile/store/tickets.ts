@@ -20,8 +20,8 @@ export interface TicketsState {
   counts: TicketCounts | null;
 }
 
-/** Besides those in the kept lists, the device keeps this many of the newest. */
-const keptTickets = 200;
+/** Several hundred ordinary tickets, and well inside what a device stores under one key. */
+const keptCharacters = 500_000;
 /** A busy queue is fetched again at most this often. */
 const refreshDelayMs = 500;
 
@@ -36,13 +36,15 @@ function hold(state: TicketsState, ticket: HeldTicket): void {
   const held = state.byId[ticket.id];
   if (held && held.version > ticket.version) return;
   // A translation changes no version, so an answer made before it can arrive after it.
-  const isLate = ticket.localSubject.translationState === "pending" && held?.localSubject.translationState === "done";
+  const isLate =
+    ticket.localSubject.translationState === "pending" && held?.localSubject.translationState === "done";
   state.byId[ticket.id] = { ...held, ...ticket, ...(isLate && { localSubject: held.localSubject }) };
 }
 
 function drop(state: TicketsState, ticketId: string): void {
   delete state.byId[ticketId];
-  for (const [key, ids] of Object.entries(state.keptLists)) state.keptLists[key] = ids.filter((id) => id !== ticketId);
+  for (const [key, ids] of Object.entries(state.keptLists))
+    state.keptLists[key] = ids.filter((id) => id !== ticketId);
 }
 
 function ofThread(state: TicketsState, channelId: string): HeldTicket | undefined {
@@ -71,7 +73,8 @@ export const ticketsSlice = createSlice({
       .addMatcher(tickets.matchFulfilled, (state, { payload: { pages }, meta }) => {
         // Fetching a further page gives the earlier ones again, as they were then.
         const isFurtherPage = "direction" in meta.arg && Boolean(meta.arg.direction);
-        for (const page of isFurtherPage ? pages.slice(-1) : pages) for (const each of page.items) hold(state, each);
+        for (const page of isFurtherPage ? pages.slice(-1) : pages)
+          for (const each of page.items) hold(state, each);
         const key = keyOf(meta.arg.originalArgs);
         if (key && !isFurtherPage) state.keptLists[key] = pages[0]?.items.map(({ id }) => id) ?? [];
       })
@@ -80,18 +83,28 @@ export const ticketsSlice = createSlice({
         if (payload?.code === "not_found") drop(state, meta.arg.originalArgs);
       })
       .addMatcher(
-        isAnyOf(ticket.matchFulfilled, ticketOfThread.matchFulfilled, raiseTicket.matchFulfilled, changeTicket.matchFulfilled),
+        isAnyOf(
+          ticket.matchFulfilled,
+          ticketOfThread.matchFulfilled,
+          raiseTicket.matchFulfilled,
+          changeTicket.matchFulfilled,
+        ),
         (state, { payload }: { payload: TicketWithThread }) => hold(state, payload),
       ),
 });
 
-/** What is kept on the device. */
+/** What is kept on the device: the tickets in the kept lists first, then the newest. */
 export function storedTickets(state: TicketsState): TicketsState {
   const listed = new Set(Object.values(state.keptLists).flat());
-  const kept = Object.values(state.byId)
-    .sort((one, other) => other.number - one.number)
-    .filter(({ id }, place) => place < keptTickets || listed.has(id));
-  return { ...state, byId: Object.fromEntries(kept.map((each) => [each.id, each])) };
+  const rank = ({ id }: HeldTicket): number => Number(listed.has(id));
+  const byId: TicketsState["byId"] = {};
+  let characters = 0;
+  for (const each of Object.values(state.byId).sort((a, b) => rank(b) - rank(a) || b.number - a.number)) {
+    characters += JSON.stringify(each).length;
+    if (characters > keptCharacters) break;
+    byId[each.id] = each;
+  }
+  return { ...state, byId };
 }
 
 export const selectTicket = (state: RootState, id: string): HeldTicket | undefined => state.tickets.byId[id];
@@ -103,7 +116,9 @@ export function selectKeptList(state: RootState, listing: TicketListing): string
 }
 
 export function selectHasQueue({ session: { user }, directory }: RootState): boolean {
-  return Boolean(user && (user.isAdmin || directory?.departments.some(({ agentIds }) => agentIds.includes(user.id))));
+  return Boolean(
+    user && (user.isAdmin || directory?.departments.some(({ agentIds }) => agentIds.includes(user.id))),
+  );
 }
 
 function changesLists(state: TicketsState, frame: ServerFrame): boolean {
@@ -127,7 +142,8 @@ export function listenForTickets(listen: StartListening): void {
     actionCreator: frameReceived,
     effect({ payload: frame }, { dispatch }) {
       if (frame.type === "tickets.changed") dispatch(ticketsApi.util.invalidateTags(["Ticket", "Timeline"]));
-      if (frame.type === "ticket.updated") dispatch(ticketsApi.util.invalidateTags([{ type: "Timeline", id: frame.ticket.id }]));
+      if (frame.type === "ticket.updated")
+        dispatch(ticketsApi.util.invalidateTags([{ type: "Timeline", id: frame.ticket.id }]));
     },
   });
   listen({

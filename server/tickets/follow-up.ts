@@ -1,11 +1,13 @@
-import { setImmediate as nextTurnOfEventLoop } from "node:timers/promises";
+import { setTimeout as sleep } from "node:timers/promises";
 import type { Transaction } from "../db/transaction";
 import { hour } from "../platform/clock";
 import { saveRevisions, stateColumns, takeTurn, type Desk } from "./desk";
 import { Revision } from "./revision";
 
 /** Small enough that a send never waits long behind one. */
-const ticketsPerBatch = 100;
+const ticketsPerBatch = 50;
+/** A send takes several turns of the event loop, and this lets it have them all between two batches. */
+const restMs = 2;
 
 export interface FollowUpRun {
   reminded: number;
@@ -55,7 +57,7 @@ export async function runFollowUp(desk: Desk, stopping?: AbortSignal): Promise<F
         if (stopping?.aborted) return;
         handled = await transact((tx) => handleBatch(desk, tx, orgId, outcome, startedAt));
         run[outcome] += handled;
-        await nextTurnOfEventLoop();
+        if (handled === ticketsPerBatch) await sleep(restMs);
       } while (handled === ticketsPerBatch);
     }
     await db.updateTable("ticketDesks").set({ lastRunAt: startedAt }).where("orgId", "=", orgId).execute();

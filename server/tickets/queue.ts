@@ -18,25 +18,27 @@ import { Refusal } from "../platform/refusal";
 import type { Roster } from "../roster/roster";
 import type { Desk } from "./desk";
 import { presentWithThreads } from "./reading";
+import { bigint } from "./sql-values";
 import { departmentsOf, mayWork } from "./staffing";
 
 type Condition = Expression<SqlBool>;
 
 // Partial indexes are chosen only for conditions that are written as literals.
 export const isUnresolved = sql<SqlBool>`"dueFrom" is not null`;
+const isAgentsTurn = sql<SqlBool>`"status" in (${sql.join(agentsTurnStatuses.map((status) => sql.lit(status)))})`;
 export const isEscalated = sql<SqlBool>`"missCount" >= ${sql.lit(missesToEscalate)}`;
 
 export function isOverdueAt(roster: Roster, now: number): Condition {
-  const statuses = sql.join(agentsTurnStatuses.map((status) => sql.lit(status)));
   const dueSince = now - roster.organization.followUpHours * hour;
-  return sql`("status" in (${statuses}) and ("missCount" > 0 or "dueFrom" <= ${dueSince}))`;
+  return sql`(${isAgentsTurn} and ("missCount" > 0 or "dueFrom" <= ${dueSince}))`;
 }
 
 function filterCondition({ user, roster }: Caller, filter: QueueFilter, now: number): Condition {
   const mine = sql<SqlBool>`"assigneeId" = ${user.id}`;
   const unassigned = sql<SqlBool>`"assigneeId" is null`;
   const overdue = isOverdueAt(roster, now);
-  const waitsForReader = sql`(${mine} or ${unassigned}) and ("unansweredSince" is not null or ${overdue})`;
+  const isOwed = sql`("unansweredSince" is not null or ${overdue})`;
+  const waitsForReader = sql`(${unassigned} and ${isAgentsTurn}) or (${mine} and ${isOwed})`;
   return {
     all: sql<SqlBool>`1 = 1`,
     attention: sql<SqlBool>`(${waitsForReader} or ${user.isAdmin ? isEscalated : sql`1 = 0`})`,
@@ -79,8 +81,6 @@ interface Order {
   sort: Expression<unknown>[];
   after(key: readonly [number, number]): Condition;
 }
-
-const bigint = (value: number): Expression<number> => sql`cast(${value} as bigint)`;
 
 const orders: Record<TicketListQuery["sort"], Order> = {
   due: {

@@ -16,6 +16,7 @@ import { found } from "../platform/refusal";
 import type { Roster } from "../roster/roster";
 import type { SourceText } from "../translation/translations";
 import type { Desk } from "./desk";
+import { bigint } from "./sql-values";
 import { isInAdminQueue, mayWork, nameOf } from "./staffing";
 
 export function subjectText({ id, orgId, subject, subjectLang, channelId }: TicketRow): SourceText {
@@ -34,7 +35,9 @@ export async function findTicket(db: Queries, { user, roster }: Caller, id: stri
 }
 
 export async function ticketIdOfThread(db: Queries, channelId: string): Promise<string> {
-  return found(await db.selectFrom("tickets").select("id").where("channelId", "=", channelId).executeTakeFirst()).id;
+  return found(
+    await db.selectFrom("tickets").select("id").where("channelId", "=", channelId).executeTakeFirst(),
+  ).id;
 }
 
 /** Tickets as any reader of one language gets them. */
@@ -109,7 +112,10 @@ export async function readTimeline(
   await findTicket(core.db, caller, ticketId);
   const after = readCursor(cursor, ["number", "number"]);
   let query = core.db.selectFrom("ticketEvents").selectAll().where("ticketId", "=", ticketId);
-  if (after) query = query.where((row) => row(row.refTuple("version", "step"), "<", row.tuple(...after)));
+  if (after)
+    query = query.where((row) =>
+      row(row.refTuple("version", "step"), "<", row.tuple(bigint(after[0]), bigint(after[1]))),
+    );
   const rows = await query
     .orderBy("version", "desc")
     .orderBy("step", "desc")

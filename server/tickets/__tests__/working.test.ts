@@ -1,4 +1,10 @@
-import { createCompany, eventually, TestServer, type Company, type TestClient } from "../../__tests__/support";
+import {
+  createCompany,
+  eventually,
+  TestServer,
+  type Company,
+  type TestClient,
+} from "../../__tests__/support";
 import { hour } from "../../platform/clock";
 import { notified, numbersIn, pathOf, raise, reply } from "./support";
 
@@ -8,12 +14,16 @@ let ticket: any;
 beforeAll(async () => void (server = await TestServer.start()));
 beforeEach(async () => {
   company = await createCompany(server);
-  ticket = await raise(company.ines, company.it, { subject: "El escáner no funciona", description: "No enciende desde esta mañana." });
+  ticket = await raise(company.ines, company.it, {
+    subject: "El escáner no funciona",
+    description: "No enciende desde esta mañana.",
+  });
 });
 afterAll(() => server.close());
 
 const statusNow = async () => (await company.ines.get(pathOf(ticket))).status;
-const refusalOf = async (user: TestClient, change: object) => (await user.request("PATCH", pathOf(ticket), change)).body.code;
+const refusalOf = async (user: TestClient, change: object) =>
+  (await user.request("PATCH", pathOf(ticket), change)).body.code;
 const timeline = async () => (await company.ines.get(pathOf(ticket, "/timeline"))).items.toReversed();
 
 describe("working a ticket", () => {
@@ -28,11 +38,20 @@ describe("working a ticket", () => {
     await reply(omar, ticket, "Which scanner is it?", { asksForAnswer: true });
     expect(await statusNow()).toBe("waiting_requester");
     await requester.send(ticket.channelId, "El de la caja dos");
-    expect(await omar.patch(pathOf(ticket), { status: "resolved" })).toMatchObject({ dueAt: null, resolvedAt: expect.any(String) });
+    expect(await omar.patch(pathOf(ticket), { status: "resolved" })).toMatchObject({
+      dueAt: null,
+      resolvedAt: expect.any(String),
+    });
     await reply(ines, ticket, "Sigue sin funcionar");
-    expect(await ines.get(pathOf(ticket))).toMatchObject({ status: "in_progress", resolvedAt: null, closesAt: null });
+    expect(await ines.get(pathOf(ticket))).toMatchObject({
+      status: "in_progress",
+      resolvedAt: null,
+      closesAt: null,
+    });
 
-    expect((await timeline()).map((event: any) => `${event.actorName} ${event.status ?? event.kind}`)).toEqual([
+    expect(
+      (await timeline()).map((event: any) => `${event.actorName} ${event.status ?? event.kind}`),
+    ).toEqual([
       "Ines created",
       "Omar in_progress",
       "Priya assigned",
@@ -60,7 +79,9 @@ describe("working a ticket", () => {
     expect(await refusalOf(omar, { assigneeId: tom.id })).toBe("assignee_not_an_agent");
     expect(await refusalOf(omar, { assigneeId: omar.id, status: "closed" })).toBe("ticket_move_not_allowed");
     expect(await omar.get(pathOf(ticket))).toMatchObject({ assigneeId: null, version: ticket.version });
-    expect((await omar.get(pathOf(ticket, "/assignees"))).items.map((each: any) => each.displayName)).toEqual(["Omar", "Priya", "Ada"]);
+    expect((await omar.get(pathOf(ticket, "/assignees"))).items.map((each: any) => each.displayName)).toEqual(
+      ["Omar", "Priya", "Ada"],
+    );
 
     await omar.patch(pathOf(ticket), { assigneeId: ada.id });
     expect(await numbersIn(ada, "view=queue&filter=mine")).toEqual([1]);
@@ -70,23 +91,36 @@ describe("working a ticket", () => {
     const { ines, omar } = company;
     await omar.patch(pathOf(ticket), { status: "resolved" });
     await omar.patch(pathOf(ticket), { status: "closed" });
-    expect(await (await ines.connect()).send(ticket.channelId, "Una cosa más")).toMatchObject({ code: "ticket_closed" });
-    expect((await omar.request("POST", pathOf(ticket, "/notes"), { body: "Late", internal: true })).status).toBe(409);
+    expect(await (await ines.connect()).send(ticket.channelId, "Una cosa más")).toMatchObject({
+      code: "ticket_closed",
+    });
+    expect(
+      (await omar.request("POST", pathOf(ticket, "/notes"), { body: "Late", internal: true })).status,
+    ).toBe(409);
     expect(await refusalOf(omar, { status: "in_progress" })).toBe("ticket_closed");
     expect((await omar.get(pathOf(ticket, "/notes"))).items).toEqual([]);
   });
 
   it("moves to another department with its thread", async () => {
     const { ada, omar, priya, lea } = company;
-    const payroll = await ada.post("/admin/departments", { name: "Payroll", acceptsTickets: true, agentIds: [lea.id] });
+    const payroll = await ada.post("/admin/departments", {
+      name: "Payroll",
+      acceptsTickets: true,
+      agentIds: [lea.id],
+    });
     await omar.patch(pathOf(ticket), { assigneeId: omar.id });
     const socket = await priya.connect();
-    expect(await omar.patch(pathOf(ticket), { departmentId: payroll.id })).toMatchObject({ assigneeId: null, mayWork: false });
+    expect(await omar.patch(pathOf(ticket), { departmentId: payroll.id })).toMatchObject({
+      assigneeId: null,
+      mayWork: false,
+    });
 
     await socket.waitFor("ticket.removed", ({ ticketId }) => ticketId === ticket.id);
     expect([await numbersIn(omar), await numbersIn(lea)]).toEqual([[], [1]]);
     expect((await omar.request("GET", `/channels/${ticket.channelId}/messages`)).status).toBe(404);
-    expect((await lea.get(`/channels/${ticket.channelId}/messages`)).items.at(-1).body).toBe(ticket.description);
+    expect((await lea.get(`/channels/${ticket.channelId}/messages`)).items.at(-1).body).toBe(
+      ticket.description,
+    );
     expect(await notified(lea, "ticket.created")).toMatchObject([{ values: { reason: "moved" } }]);
   });
 
@@ -114,7 +148,9 @@ describe("working a ticket", () => {
       version: ticket.version + 3,
       assigneeId: events.findLast((event: any) => event.kind === "assigned").assigneeId,
     });
-    expect(final).toMatchObject((await socket.waitFor("ticket.updated", (frame) => frame.ticket.version === final.version)).ticket);
+    expect(final).toMatchObject(
+      (await socket.waitFor("ticket.updated", (frame) => frame.ticket.version === final.version)).ticket,
+    );
   });
 
   it("is in progress, or resolved after the reply, when the requester writes as an agent resolves", async () => {
@@ -122,7 +158,10 @@ describe("working a ticket", () => {
     const socket = await ines.connect();
     for (let round = 0; round < 5; round++) {
       await omar.patch(pathOf(ticket), { status: "in_progress" });
-      await Promise.all([socket.send(ticket.channelId, "Sigue igual"), omar.patch(pathOf(ticket), { status: "resolved" })]);
+      await Promise.all([
+        socket.send(ticket.channelId, "Sigue igual"),
+        omar.patch(pathOf(ticket), { status: "resolved" }),
+      ]);
       const { status, lastMessage } = await ines.get(pathOf(ticket));
       expect(status).toBe(lastMessage.system ? "resolved" : "in_progress");
     }
@@ -136,9 +175,19 @@ describe("working a ticket", () => {
     await priya.patch(pathOf(ticket), { status: "resolved" });
 
     await eventually(async () => {
-      const { channels } = await omar.post("/catch-up", { channels: [{ channelId: ticket.channelId, version: items[0].version }] });
-      const texts = channels[0].messages.map((message: any) => message.translations.en ?? message.system?.code ?? message.body);
-      expect(texts).toEqual(expect.arrayContaining(["[en] Ahora tampoco imprime la caja", "I replaced the cable", "ticket_resolved"]));
+      const { channels } = await omar.post("/catch-up", {
+        channels: [{ channelId: ticket.channelId, version: items[0].version }],
+      });
+      const texts = channels[0].messages.map(
+        (message: any) => message.translations.en ?? message.system?.code ?? message.body,
+      );
+      expect(texts).toEqual(
+        expect.arrayContaining([
+          "[en] Ahora tampoco imprime la caja",
+          "I replaced the cable",
+          "ticket_resolved",
+        ]),
+      );
     });
     expect((await omar.get(pathOf(ticket))).status).toBe("resolved");
   });
@@ -177,9 +226,15 @@ describe("an internal note", () => {
     await (await priya.connect()).send(ticket.channelId, "zebra-41 is covered", { replyToId: note.id });
     await settle("zebra-41 is covered");
     await socket.flush();
-    expect(socket.frames.map(({ type }) => type).filter((type) => type !== "directory.changed")).toEqual(["ready", "pong"]);
+    expect(socket.frames.map(({ type }) => type).filter((type) => type !== "directory.changed")).toEqual([
+      "ready",
+      "pong",
+    ]);
     expect(await everything()).toEqual(before);
-    expect((await priya.get(pathOf(ticket, "/notes"))).items).toMatchObject([{ internal: true }, { authorId: omar.id, internal: true }]);
+    expect((await priya.get(pathOf(ticket, "/notes"))).items).toMatchObject([
+      { internal: true },
+      { authorId: omar.id, internal: true },
+    ]);
 
     await omar.patch(pathOf(ticket), { status: "resolved" });
     await socket.waitFor("ticket.updated", (frame) => frame.ticket.status === "resolved");
@@ -192,16 +247,37 @@ describe("an internal note", () => {
     await priya.patch(pathOf(own), { assigneeId: priya.id });
     await reply(ada, own, "zebra-41", { internal: true });
     expect((await omar.get(pathOf(own, "/notes"))).items).toEqual([]);
-    expect((await omar.request("POST", pathOf(own, "/notes"), { body: "Mine", internal: true })).status).toBe(403);
+    expect((await omar.request("POST", pathOf(own, "/notes"), { body: "Mine", internal: true })).status).toBe(
+      403,
+    );
     expect(await numbersIn(omar)).toEqual([ticket.number]);
     expect(await notified(priya, "ticket.reply")).toMatchObject([{ values: { internal: 1 } }]);
   });
 });
 
 describe("lists", () => {
+  it("page the timeline, and take any cursor of the right shape", async () => {
+    const { omar } = company;
+    await omar.patch(pathOf(ticket), { assigneeId: omar.id });
+    const first = await omar.get(pathOf(ticket, "/timeline?limit=1"));
+    const rest = await omar.get(pathOf(ticket, `/timeline?cursor=${first.nextCursor}`));
+    expect([...first.items, ...rest.items].map(({ kind }) => kind)).toEqual([
+      "status",
+      "assigned",
+      "created",
+    ]);
+    const cursor = Buffer.from(JSON.stringify([2 ** 50, 2 ** 50])).toString("base64url");
+    expect((await omar.get(pathOf(ticket, `/timeline?cursor=${cursor}`))).items).toHaveLength(3);
+    expect(await numbersIn(omar, `view=queue&cursor=${cursor}`)).toEqual([]);
+  });
+
   it("sort, filter and count the queue", async () => {
     const { ines, tom, omar, priya, it: department } = company;
-    const [second, third, fourth] = [await raise(tom, department), await raise(tom, department), await raise(ines, department)];
+    const [second, third, fourth] = [
+      await raise(tom, department),
+      await raise(tom, department),
+      await raise(ines, department),
+    ];
     server.clock.advance(20 * hour);
     await omar.patch(pathOf(ticket), { assigneeId: omar.id, status: "waiting_requester" });
     await omar.patch(pathOf(second), { assigneeId: priya.id });
@@ -221,21 +297,35 @@ describe("lists", () => {
     expect((await tom.request("GET", `/tickets?view=queue&departmentId=${department.id}`)).status).toBe(404);
     expect(await numbersIn(ines, "view=mine")).toEqual([4, 1]);
     expect(await numbersIn(ines, "view=mine&status=waiting_requester")).toEqual([1]);
-    expect((await omar.get("/tickets/counts")).queue).toEqual({ all: 3, attention: 1, mine: 1, unassigned: 1, overdue: 2, escalated: 0 });
+    expect((await omar.get("/tickets/counts")).queue).toEqual({
+      all: 3,
+      attention: 1,
+      mine: 1,
+      unassigned: 1,
+      overdue: 2,
+      escalated: 0,
+    });
     expect(await ines.get("/tickets/counts")).toEqual({ requests: 2, queue: null });
   });
 
-  it.each(["due", "age", "newest"])("page by %s through several departments without a gap or a repeat", async (sort) => {
-    const { ada, tom, omar, it: department } = company;
-    const payroll = await ada.post("/admin/departments", { name: "Payroll", acceptsTickets: true, agentIds: [omar.id] });
-    for (const each of [payroll, department, payroll, payroll, department, payroll]) await raise(tom, each);
-    const numbers = [];
-    let cursor = "";
-    do {
-      const page = await omar.get(`/tickets?view=queue&sort=${sort}&limit=2&cursor=${cursor}`);
-      numbers.push(...page.items.map((each: any) => each.number));
-      cursor = page.nextCursor;
-    } while (cursor);
-    expect(sort === "newest" ? numbers.toReversed() : numbers).toEqual([1, 2, 3, 4, 5, 6, 7]);
-  });
+  it.each(["due", "age", "newest"])(
+    "page by %s through several departments without a gap or a repeat",
+    async (sort) => {
+      const { ada, tom, omar, it: department } = company;
+      const payroll = await ada.post("/admin/departments", {
+        name: "Payroll",
+        acceptsTickets: true,
+        agentIds: [omar.id],
+      });
+      for (const each of [payroll, department, payroll, payroll, department, payroll]) await raise(tom, each);
+      const numbers = [];
+      let cursor = "";
+      do {
+        const page = await omar.get(`/tickets?view=queue&sort=${sort}&limit=2&cursor=${cursor}`);
+        numbers.push(...page.items.map((each: any) => each.number));
+        cursor = page.nextCursor;
+      } while (cursor);
+      expect(sort === "newest" ? numbers.toReversed() : numbers).toEqual([1, 2, 3, 4, 5, 6, 7]);
+    },
+  );
 });
