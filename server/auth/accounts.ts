@@ -3,7 +3,7 @@ import type { Core } from "../core";
 import { toIso } from "../platform/clock";
 import { byId } from "../platform/collections";
 import { found } from "../platform/refusal";
-import { toPerson, type Member, type Roster } from "../roster/roster";
+import { toPerson, type Member } from "../roster/roster";
 import { recentAttempts } from "./attempts";
 
 const entriesShown = 10;
@@ -68,16 +68,4 @@ export async function readAccountHistory(core: Core, member: Member): Promise<Ac
     ...(await readUserCard(core, member)),
     adminActions: actions.map((action) => ({ ...action, at: toIso(action.at) })),
   };
-}
-
-/** The active members who have never signed in and have no password. */
-export async function awaitingFirstSignIn({ db }: Core, roster: Roster): Promise<Member[]> {
-  const rows = await db
-    .selectFrom("users")
-    .select("id")
-    .where("orgId", "=", roster.organization.id)
-    .where("lastSeenAt", "is", null)
-    .where("passwordHash", "is", null)
-    .execute();
-  return roster.activeAmong(rows.map(({ id }) => id));
 }

@@ -3,15 +3,14 @@ import {
   codeSchema,
   firstCodesSchema,
   loginSchema,
-  type AwaitingFirstSignIn,
 } from "@business-messaging/contract";
 import type { Core } from "../core";
 import { route, type Route } from "../http/route";
-import { groupBy } from "../platform/collections";
 import { found, Refusal } from "../platform/refusal";
-import { awaitingFirstSignIn, readAccountHistory } from "./accounts";
+import { readAccountHistory } from "./accounts";
 import type { CodeMail } from "./code-mail";
 import type { Credentials } from "./credentials";
+import { countNewcomers, newcomersAt } from "./newcomers";
 import type { Sessions } from "./sessions";
 import { deviceOf, SignIn } from "./sign-in";
 
@@ -62,23 +61,17 @@ export function authRoutes(
     }),
     route("GET", "/admin/first-codes", {
       access: "admin",
-      async handle({ caller }) {
-        const groups = groupBy(await awaitingFirstSignIn(core, caller.roster), (user) => user.locationId);
-        const items: AwaitingFirstSignIn[] = [...groups].map(([locationId, { length }]) => ({
-          locationId,
-          count: length,
-        }));
-        return { items, nextCursor: null };
-      },
+      handle: async ({ caller }) => ({
+        items: await countNewcomers(core.db, caller.roster),
+        nextCursor: null,
+      }),
     }),
     route("POST", "/admin/first-codes", {
       access: "admin",
       body: firstCodesSchema,
       async handle({ caller, body: { locationId } }) {
         if (locationId !== null) found(caller.roster.structure.locations.get(locationId));
-        const members = (await awaitingFirstSignIn(core, caller.roster))
-          .filter((user) => user.locationId === locationId)
-          .sort((one, other) => one.displayName.localeCompare(other.displayName));
+        const members = await newcomersAt(core.db, caller.roster, locationId);
         return { items: await credentials.issueCodes(caller, members, "firstSignIn"), nextCursor: null };
       },
     }),

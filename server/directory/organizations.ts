@@ -7,8 +7,9 @@ import {
   type SignedIn,
 } from "@business-messaging/contract";
 import type { Auth } from "../auth";
-import { awaitingFirstSignIn, describeUser } from "../auth/accounts";
+import { describeUser } from "../auth/accounts";
 import { logAttempt } from "../auth/attempts";
+import { countNewcomers } from "../auth/newcomers";
 import { hashPassword } from "../auth/secrets";
 import { spendSetupToken } from "../auth/setup-tokens";
 import { deviceOf } from "../auth/sign-in";
@@ -107,7 +108,10 @@ export function organizationRoutes(core: Core, auth: Auth, translations: Transla
           locations: locations.size,
           departments: departments.size,
           channels: channels.size,
-          awaitingFirstSignIn: (await awaitingFirstSignIn(core, roster)).length,
+          awaitingFirstSignIn: (await countNewcomers(core.db, roster)).reduce(
+            (sum, { count }) => sum + count,
+            0,
+          ),
         };
       },
     }),

@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { mayReference, primaryKey, references, required, type SchemaChange } from "./schema-change";
 
 export const auth: SchemaChange = async ({ schema }) => {
@@ -48,6 +49,15 @@ export const auth: SchemaChange = async ({ schema }) => {
     .addColumn("at", "bigint", required)
     .execute();
   await schema.createIndex("accountActions_user").on("accountActions").columns(["userId", "at"]).execute();
+
+  await schema
+    .createIndex("users_newcomers")
+    .on("users")
+    .columns(["orgId", "locationId"])
+    .where(sql.ref("lastSeenAt"), "is", null)
+    .where(sql.ref("passwordHash"), "is", null)
+    .where(sql.ref("deactivatedAt"), "is", null)
+    .execute();
 
   await schema.createTable("setupTokens").addColumn("tokenHash", "text", primaryKey).execute();
 };
