@@ -15,3 +15,9 @@ test("an unknown address gets the usual error shape", async () => {
     body: { code: "not_found" },
   });
 });
+
+test("a field of the wrong shape is named", async () => {
+  expect(
+    await server.anonymous.request("POST", "/auth/login", { email: ["a"], password: "b" }),
+  ).toMatchObject({ status: 400, body: { code: "invalid", field: "email" } });
+});

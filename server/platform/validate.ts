@@ -11,13 +11,27 @@ function refuseUnstorable(value: unknown, field: string, depth: number): void {
   for (const [key, inner] of Object.entries(value)) refuseUnstorable(inner, field || key, depth + 1);
 }
 
+/** yup's casts throw on a value of the wrong shape, such as a list where text is to be trimmed, and do not say where. */
+function uncastableField(schema: unknown, input: unknown): string | undefined {
+  if (!(schema instanceof yup.ObjectSchema)) return undefined;
+  return Object.keys(schema.fields).find((field) => {
+    try {
+      schema.validateSyncAt(field, input);
+      return false;
+    } catch (error) {
+      return !(error instanceof yup.ValidationError);
+    }
+  });
+}
+
 /** Checks input against the schema that the app's form uses, and drops unknown fields. */
 export function validate<Value>(schema: yup.Schema<Value>, input: unknown): Value {
   refuseUnstorable(input, "", 0);
   try {
     return schema.validateSync(input, { stripUnknown: true });
   } catch (error) {
-    if (!(error instanceof yup.ValidationError)) throw error;
+    if (!(error instanceof yup.ValidationError))
+      throw new Refusal("invalid", { field: uncastableField(schema, input) });
     const [problem] = error.errors as unknown as (FieldProblem | string)[];
     const { code, ...details }: FieldProblem = typeof problem === "object" ? problem : { code: "invalid" };
     throw new Refusal(code, { ...details, field: error.path || undefined });

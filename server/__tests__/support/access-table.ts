@@ -222,7 +222,7 @@ export function accessTable(company: Company): AccessRow[] {
       allowed: admin,
       body: { displayName: "Kim", email: `kim.${tom.email}`, roleIds: [roles.member.id] },
     },
-    { route: "POST /admin/users/import", allowed: anyAdmin, status: 400 },
+    { route: "POST /admin/users/import", allowed: anyAdmin, status: 422 },
     ...rows(admin, ["GET /admin/users/:id", "GET /admin/users/:id/account", "POST /admin/users/:id/code"], {
       id: lea.id,
     }),
