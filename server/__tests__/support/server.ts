@@ -22,6 +22,8 @@ export interface TestServerOptions extends Omit<ServerOptions, "clock"> {
   beside?: TestServer;
   /** Data to start from. It is removed with the server. */
   storage?: Storage;
+  /** Where the clock stands as the server starts. */
+  startAt?: number;
 }
 
 /** The real server on a free loopback port, with the tagged translator unless `env` says otherwise. */
@@ -42,6 +44,7 @@ export class TestServer {
   static async start(options: TestServerOptions = {}) {
     const storage = options.storage ?? options.beside?.storage ?? (await createStorage());
     const server = new TestServer(options, storage, options.beside?.clock ?? new TestClock());
+    if (options.startAt) server.clock.set(options.startAt);
     await server.resume();
     return server;
   }
