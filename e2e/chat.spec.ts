@@ -64,6 +64,18 @@ test("a conversation opens at the first unread message, and counts as read only 
   await button(page, /^Jump to latest/).click();
   await expect(bubble(page, "Shelf 90 is")).toBeInViewport();
   await expect.poll(unread).toBe(0);
+
+  await post(
+    omar,
+    channel.id,
+    Array.from({ length: 40 }, (_, index) => `Crate ${index + 1} is in.`),
+  );
+  await expect(bubble(page, "Crate 40 is"), "a burst leaves the view at the end").toBeInViewport({
+    ratio: 1,
+  });
+  await page.setViewportSize(desktop.viewport);
+  await expect(channelRow(page, "Everyone")).toBeVisible();
+  await expect(bubble(page, "Crate 40 is")).toBeInViewport();
 });
 
 test("by touch: reply with a quote, react, edit, copy, search, make a request and delete", async ({
@@ -134,7 +146,7 @@ test("by touch: reply with a quote, react, edit, copy, search, make a request an
   await expect(button(sheet(other), /^(Edit|Delete)$/)).toHaveCount(0);
   await page.goto(page.url().replace(/\/app\/.*/, `/app/chats/${channel.id}`));
   await hold("repair man", "Delete");
-  await button(sheet(page), "Delete").tap();
+  await button(page.getByRole("dialog", { name: "Delete this message?" }), "Delete").tap();
   await expect(bubble(other, "This message was deleted")).toBeVisible();
   await expect(other.getByText("repair man")).toHaveCount(0);
 });

@@ -5,6 +5,8 @@ import { failureOf } from "@/services/api";
 import { useAudiencePreviewQuery } from "@/services/chat-queries";
 import type { Draft } from "@/store/drafts";
 
+export type Target = Pick<Draft, "targetRoleIds" | "targetAreaId" | "asksConfirmation">;
+
 export interface Audience {
   /** How many will receive the message, or why that cannot be said. */
   summary: string;
@@ -14,7 +16,7 @@ export interface Audience {
   targetAreaId?: string;
 }
 
-export function useAudience(channelId: string, { targetRoleIds, targetAreaId }: Draft): Audience {
+export function useAudience(channelId: string, { targetRoleIds, targetAreaId }: Target): Audience {
   const { t } = useTranslation("chat");
   const { currentData, error } = useAudiencePreviewQuery(
     targetRoleIds?.length ? { channelId, targetRoleIds, targetAreaId } : skipToken,

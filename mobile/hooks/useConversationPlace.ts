@@ -4,14 +4,15 @@ import { i18n } from "@/core/i18n";
 import { revealMessage } from "@/store/history";
 import { useAppDispatch } from "@/store/hooks";
 import { excerptClosed } from "@/store/messages";
+import type { EndDistance } from "./useListEnd";
 
 export interface ConversationPlace {
   /** Rises with each jump. The list opens afresh at `startId`, or else at its end. */
   visit: number;
   startId?: string;
   highlightedId?: string;
-  isAtEnd: boolean;
-  setAtEnd: (isAtEnd: boolean) => void;
+  distance: EndDistance;
+  setDistance: (distance: EndDistance) => void;
   jumpTo: (messageId: string) => void;
   jumpToLatest: () => void;
 }
@@ -27,7 +28,8 @@ export function useConversationPlace(
   const dispatch = useAppDispatch();
   const [start, setStart] = useState<{ visit: number; startId?: string }>({ visit: 0 });
   const [highlightedId, setHighlightedId] = useState<string>();
-  const [isAtEnd, setAtEnd] = useState(true);
+  const [distance, setDistance] = useState<EndDistance>("at");
+  const isAtEnd = distance === "at";
   const [knownUnreadId, setKnownUnreadId] = useState<string>();
   const isAtEndNow = useRef(isAtEnd);
 
@@ -57,7 +59,7 @@ export function useConversationPlace(
     if (isAtEndNow.current) return;
     dispatch(excerptClosed(channelId));
     setStart(({ visit }) => ({ visit: visit + 1 }));
-    setAtEnd(true);
+    setDistance("at");
   }, [dispatch, channelId]);
 
   useEffect(() => {
@@ -70,5 +72,5 @@ export function useConversationPlace(
     return () => clearTimeout(timer);
   }, [highlightedId]);
 
-  return { ...start, highlightedId, isAtEnd, setAtEnd, jumpTo, jumpToLatest };
+  return { ...start, highlightedId, distance, setDistance, jumpTo, jumpToLatest };
 }

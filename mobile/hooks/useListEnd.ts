@@ -2,10 +2,13 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { useRef, type RefObject } from "react";
 import type { NativeScrollEvent } from "react-native";
 
+/** `near` no longer follows the end, but is too close to need a way back to it. */
+export type EndDistance = "at" | "near" | "far";
+
 interface ListEndOptions {
   startsAtEnd: boolean;
   followsEnd: boolean;
-  onAtEndChange: (isAtEnd: boolean) => void;
+  onDistanceChange: (distance: EndDistance) => void;
 }
 
 interface ListEnd {
@@ -18,6 +21,7 @@ interface ListEnd {
 }
 
 const slack = 4;
+const nearby = 80;
 
 /**
  * Holds a list at its end while rows arrive or grow and while the keyboard opens, until the reader scrolls up.
@@ -27,11 +31,12 @@ export function useListEnd<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
   options: ListEndOptions,
 ): ListEnd {
-  const state = useRef({ isAtEnd: options.startsAtEnd, offset: 0, travel: NaN });
+  const state = useRef({ isAtEnd: options.startsAtEnd && options.followsEnd, offset: 0, travel: NaN });
 
-  function setAtEnd(isAtEnd: boolean): void {
-    state.current.isAtEnd = isAtEnd;
-    options.onAtEndChange(isAtEnd);
+  function moveTo(pixelsFromEnd: number): void {
+    const pixels = options.followsEnd ? pixelsFromEnd : Infinity;
+    state.current.isAtEnd = pixels <= slack;
+    options.onDistanceChange(pixels > nearby ? "far" : pixels > slack ? "near" : "at");
   }
 
   function keep(): void {
@@ -40,8 +45,9 @@ export function useListEnd<Item>(
   }
 
   function track({ contentOffset: { y }, contentSize, layoutMeasurement }: NativeScrollEvent): void {
-    if (contentSize.height - layoutMeasurement.height - y <= slack) setAtEnd(options.followsEnd);
-    else if (y < state.current.offset || !state.current.isAtEnd) setAtEnd(false);
+    // Only a move upward lets go of the end: content that grows does not.
+    if (y < state.current.offset || !state.current.isAtEnd)
+      moveTo(contentSize.height - layoutMeasurement.height - y);
     state.current.offset = y;
   }
 
@@ -51,7 +57,7 @@ export function useListEnd<Item>(
     const travel =
       list.getFirstItemOffset() + list.getChildContainerDimensions().height - list.getWindowSize().height;
     // A list that fits never scrolls, so nothing else would say that it is at its end.
-    if (travel <= 0) setAtEnd(options.followsEnd);
+    if (travel <= 0) moveTo(0);
     if (travel !== state.current.travel) keep();
     state.current.travel = travel;
   }

@@ -15,7 +15,10 @@ export interface ImportAttempt {
 }
 
 /** The latest preview or import, and a way to send another. */
-export function useStaffImport(): [ImportAttempt | null, (file: StaffFile, options: ImportOptions) => Promise<void>] {
+export function useStaffImport(): [
+  ImportAttempt | null,
+  (file: StaffFile, options: ImportOptions) => Promise<void>,
+] {
   const dispatch = useAppDispatch();
   const [attempt, setAttempt] = useState<ImportAttempt | null>(null);
   const sentCount = useRef(0);

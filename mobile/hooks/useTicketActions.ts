@@ -26,7 +26,11 @@ export function useTicketActions({ id, number }: Ticket): TicketActions {
   return {
     assign: (assigneeId) => change({ assigneeId }),
     async setStatus(status) {
-      const question = { title: t("move.closeTitle"), message: t("move.hints.closed"), confirmLabel: t("move.closeConfirm") };
+      const question = {
+        title: t("move.closeTitle"),
+        message: t("move.hints.closed"),
+        confirmLabel: t("move.closeConfirm"),
+      };
       if (status !== "closed" || (await confirm(question))) await change({ status });
     },
     async moveTo(departmentId) {

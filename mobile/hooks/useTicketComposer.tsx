@@ -38,7 +38,13 @@ export function useTicketComposer(ticket: Ticket): ComposerOptions {
     // Trying the same text again keeps its clientId, in case only the answer was lost.
     if (attempt.current.of !== mode + body) attempt.current = { of: mode + body, clientId: randomUUID() };
     const { clientId } = attempt.current;
-    await addNote({ ticketId, clientId, body, internal: mode === "note", asksForAnswer: mode === "ask" }).unwrap();
+    await addNote({
+      ticketId,
+      clientId,
+      body,
+      internal: mode === "note",
+      asksForAnswer: mode === "ask",
+    }).unwrap();
     attempt.current = { of: "", clientId: "" };
     setMode((current) => (current === "ask" ? "reply" : current));
   }

@@ -40,7 +40,8 @@ export function useTicketWords(ticket: Ticket): TicketWords {
     if (ticket.escalated) return { label: t("due.escalated"), tone: "red", icon: "flame" };
     if (isOverdue(ticket, now)) return { label: t("due.overdue"), tone: "red", icon: "alarm" };
     const { closesAt, dueAt } = ticket;
-    if (closesAt) return { label: t("due.closes", { when: format.relative(closesAt) }), icon: "hourglass-outline" };
+    if (closesAt)
+      return { label: t("due.closes", { when: format.relative(closesAt) }), icon: "hourglass-outline" };
     return dueAt ? { label: t("due.next", { when: format.relative(dueAt) }), icon: "alarm-outline" } : null;
   }
 

@@ -1,7 +1,8 @@
+import { useIsFocused } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import {
   Button,
   EmptyState,
@@ -36,7 +37,9 @@ export function ChannelList({ openId, onOpen }: ChannelListProps): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const findPeople = usePeopleSearch({ withoutMe: true });
-  const channels = useAppSelector(selectChannels);
+  // A browser hides a covered screen, where rows have no height and the list would draw them all at each message.
+  const isHidden = !useIsFocused() && Platform.OS === "web";
+  const channels = useAppSelector(selectChannels, (held, next) => isHidden || held === next);
   const isLoaded = useAppSelector(selectChannelsLoaded);
   const failure = useAppSelector(selectSyncFailure);
   const [isPicking, setPicking] = useState(false);

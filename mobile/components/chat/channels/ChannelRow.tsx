@@ -2,13 +2,16 @@ import type { Channel } from "@business-messaging/contract";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { shallowEqual } from "react-redux";
 import { Badge, Icon, Row, Text, Touchable } from "@/components/ui";
 import { useFormat } from "@/core/i18n";
 import { makeStyles, radius, space } from "@/core/theme";
 import { useMe } from "@/hooks/useMe";
 import { useWording } from "@/hooks/useWording";
+import type { RootState } from "@/store";
 import { selectDraft } from "@/store/drafts";
 import { useAppSelector } from "@/store/hooks";
+import { selectIsOnScreen } from "@/store/messages";
 import { selectIsChannelMuted } from "@/store/notifications";
 import { selectOutbox } from "@/store/outbox";
 import { ChannelAvatar } from "./ChannelAvatar";
@@ -20,21 +23,30 @@ interface ChannelRowProps {
   onOpen: (channelId: string) => void;
 }
 
+interface Unsent {
+  kind?: "refused" | "queued" | "draft";
+  text?: string;
+}
+
+/** Nothing for a conversation that is on screen, so that typing and sending there leave the list alone. */
+function selectUnsent(state: RootState, { id, unreadCount }: Channel): Unsent {
+  if (selectIsOnScreen(state, id)) return {};
+  const outbox = selectOutbox(state, id);
+  const entry = outbox.find(({ status }) => status === "failed") ?? outbox.at(-1);
+  if (entry) return { kind: entry.status === "failed" ? "refused" : "queued", text: entry.body };
+  const text = selectDraft(state, id).body.trim();
+  return text && unreadCount === 0 ? { kind: "draft", text } : {};
+}
+
 /** The line under a channel's name: what the reader still has to send comes before what was last said. */
-function usePreview(
-  { id, kind, lastMessage, unreadCount }: Channel,
-  isOpen: boolean,
-): { text: string; isProblem?: boolean } {
+function usePreview(channel: Channel): { text: string; isProblem?: boolean } {
   const { t } = useTranslation("chat");
   const wording = useWording();
   const myId = useMe().id;
-  const draft = useAppSelector((state) => (isOpen ? "" : selectDraft(state, id).body.trim()));
-  const outbox = useAppSelector((state) => selectOutbox(state, id));
-  const refused = outbox.find(({ status }) => status === "failed");
-  const queued = outbox.at(-1);
-  if (refused) return { text: t("list.refused", { text: refused.body }), isProblem: true };
-  if (queued) return { text: t("list.queued", { text: queued.body }) };
-  if (draft && unreadCount === 0) return { text: t("list.draft", { text: draft }) };
+  const unsent = useAppSelector((state) => selectUnsent(state, channel), shallowEqual);
+  const { kind, lastMessage } = channel;
+  if (unsent.kind)
+    return { text: t(`list.${unsent.kind}`, { text: unsent.text }), isProblem: unsent.kind === "refused" };
   if (!lastMessage) return { text: t("conversation.empty") };
   const text = wording.excerpt(lastMessage);
   const namesSender = !lastMessage.deletedAt && (kind !== "dm" || lastMessage.senderId === myId);
@@ -47,7 +59,7 @@ export const ChannelRow = memo(function ChannelRow({ channel, isOpen, onOpen }: 
   const format = useFormat();
   const { id, localName, lastMessage, unreadCount } = channel;
   const isMuted = useAppSelector((state) => selectIsChannelMuted(state, id));
-  const preview = usePreview(channel, isOpen);
+  const preview = usePreview(channel);
   const isUnread = unreadCount > 0;
   const awaitsConfirmation = channel.awaitingConfirmation.length > 0;
   const stamp = lastMessage && format.stamp(lastMessage.createdAt);

@@ -2,6 +2,7 @@ import { chatLimits, isLeader, parseCommand } from "@business-messaging/contract
 import { memo, useState, type ReactNode, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type TextInput } from "react-native";
+import { shallowEqual } from "react-redux";
 import { CelebrateSheet } from "@/components/coins/CelebrateSheet";
 import { IconButton, Notice, Text } from "@/components/ui";
 import { errorText, useFormat } from "@/core/i18n";
@@ -10,8 +11,8 @@ import { useDirectory } from "@/hooks/useDirectory";
 import { useMe } from "@/hooks/useMe";
 import { selectChannel } from "@/store/channels";
 import { draftChanged, selectDraft, type Draft } from "@/store/drafts";
-import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { sendMessage } from "@/store/outbox";
+import { useAppDispatch, useAppSelector, useAppStore } from "@/store/hooks";
+import { selectOutbox, sendMessage } from "@/store/outbox";
 import { useConversationScope } from "../conversation-context";
 import { conversationWidth } from "../list/ItemRow";
 import { AudienceStrip, ReplyStrip } from "./DraftStrips";
@@ -40,6 +41,20 @@ interface ComposerProps extends ComposerOptions {
 /** The count of characters shows from here on. */
 const nearLimit = chatLimits.messageLength - 200;
 
+/** All that the composer shows of a draft outside its text box. It stays the same from key to key. */
+function outlineOf({
+  body,
+  ...options
+}: Draft): Omit<Draft, "body"> & { isEmpty: boolean; isBlank: boolean; shownLength: number } {
+  const { length } = body.trim();
+  return {
+    ...options,
+    isEmpty: body === "",
+    isBlank: length === 0,
+    shownLength: length < nearLimit ? 0 : length,
+  };
+}
+
 export const Composer = memo(function Composer(props: ComposerProps): ReactNode {
   const { channelId, draftId = channelId, inputRef, onSend, onSent } = props;
   const { t } = useTranslation("chat");
@@ -49,29 +64,34 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
   const me = useMe();
   const roles = useDirectory()?.roles ?? [];
   const { kind } = useConversationScope();
-  const draft = useAppSelector((state) => selectDraft(state, draftId));
+  const store = useAppStore();
+  const currentBody = () => selectDraft(store.getState(), draftId).body;
+  const { isEmpty, isBlank, shownLength, ...draft } = useAppSelector(
+    (state) => outlineOf(selectDraft(state, draftId)),
+    shallowEqual,
+  );
   const isMyTurn = useAppSelector(
-    (state) => (selectChannel(state, channelId)?.lastMessage?.senderId ?? me.id) !== me.id,
+    (state) =>
+      (selectChannel(state, channelId)?.lastMessage?.senderId ?? me.id) !== me.id &&
+      selectOutbox(state, channelId).length === 0,
   );
   const [sheet, setSheet] = useState<"target" | "replies" | "celebrate" | null>(null);
   const [attempt, setAttempt] = useState<{ isSending?: boolean; error?: unknown }>({});
 
-  const body = draft.body.trim();
-  const isTooLong = body.length > chatLimits.messageLength;
-  const canSend = body !== "" && !isTooLong && !attempt.isSending;
+  const isTooLong = shownLength > chatLimits.messageLength;
+  const canSend = !isBlank && !isTooLong && !attempt.isSending;
   const isTargeted = Boolean(draft.targetRoleIds?.length);
   const mayTarget = (kind === "role" || kind === "location") && isLeader(me, roles);
   const change = (changes: Partial<Draft>) => void dispatch(draftChanged({ channelId: draftId, ...changes }));
   const closeSheet = () => setSheet(null);
 
   async function sendDirectly(text: string, deliver: (body: string) => Promise<void>): Promise<void> {
+    const written = currentBody();
     setAttempt({ isSending: true });
     try {
       await deliver(text);
       // Whatever was typed while it was on its way stays.
-      dispatch((_, getState) =>
-        change({ body: selectDraft(getState(), draftId).body.replace(draft.body, "") }),
-      );
+      change({ body: currentBody().replace(written, "") });
       setAttempt({});
       onSent();
     } catch (error) {
@@ -96,7 +116,7 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
   }
 
   function submit(): void {
-    if (canSend) send(body);
+    if (canSend) send(currentBody().trim());
     // In a browser the button took the focus, and with it a phone's keyboard.
     inputRef.current?.focus();
   }
@@ -124,16 +144,14 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
           <Shortcuts
             onTarget={mayTarget && !draft.replyToId ? () => setSheet("target") : undefined}
             onReply={
-              draft.body === "" && !onSend && kind !== "ticket" && (isMyTurn || draft.replyToId)
-                ? send
-                : undefined
+              isEmpty && !onSend && kind !== "ticket" && (isMyTurn || draft.replyToId) ? send : undefined
             }
           />
         )}
         <MessageInput
           channelId={channelId}
           inputRef={inputRef}
-          value={draft.body}
+          draftId={draftId}
           placeholder={props.placeholder ?? t("composer.placeholder")}
           isInvalid={isTooLong}
           takesCommands={!onSend}
@@ -153,7 +171,7 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
           }
           trailing={
             <>
-              {draft.body === "" && !onSend && (
+              {isEmpty && !onSend && (
                 <IconButton
                   icon="flash-outline"
                   color="muted"
@@ -173,7 +191,7 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
             </>
           }
         />
-        {body.length >= nearLimit && (
+        {shownLength > 0 && (
           <Text
             variant="caption"
             align="end"
@@ -183,7 +201,7 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
           >
             {isTooLong && `${errorText({ code: "message_too_long", max: chatLimits.messageLength })} `}
             {t("composer.length", {
-              used: format.number(body.length),
+              used: format.number(shownLength),
               max: format.number(chatLimits.messageLength),
             })}
           </Text>

@@ -3,9 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon, IconButton, Text, Touchable, type IconName } from "@/components/ui";
 import { makeStyles, radius, space } from "@/core/theme";
-import { useAudience } from "@/hooks/useAudience";
+import { useAudience, type Target } from "@/hooks/useAudience";
 import { useWording } from "@/hooks/useWording";
-import type { Draft } from "@/store/drafts";
 import { useAppSelector } from "@/store/hooks";
 import { selectMessage } from "@/store/messages";
 import { useConversationScope } from "../conversation-context";
@@ -71,9 +70,9 @@ export function ReplyStrip({
 
 interface AudienceStripProps {
   channelId: string;
-  draft: Draft;
+  draft: Target;
   onEdit: () => void;
-  onChange: (changes: Partial<Draft>) => void;
+  onChange: (changes: Target) => void;
 }
 
 export function AudienceStrip({ channelId, draft, onEdit, onChange }: AudienceStripProps): ReactNode {

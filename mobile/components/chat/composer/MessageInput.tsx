@@ -4,6 +4,8 @@ import { Platform, StyleSheet, View, type TextInput, type TextInputKeyPressEvent
 import { InputBox } from "@/components/ui";
 import { space } from "@/core/theme";
 import { useSuggestions, type Suggestion } from "@/hooks/useSuggestions";
+import { selectDraft } from "@/store/drafts";
+import { useAppSelector } from "@/store/hooks";
 import { useConversationScope } from "../conversation-context";
 import { hasMouse } from "../pointer";
 import { complete, completionAt } from "./completion";
@@ -12,7 +14,7 @@ import { fitHeight, placeCaret } from "./text-box";
 
 interface MessageInputProps {
   channelId: string;
-  value: string;
+  draftId: string;
   placeholder: string;
   isInvalid: boolean;
   /** False where commands would not be run. */
@@ -25,21 +27,23 @@ interface MessageInputProps {
   onEscape: () => void;
 }
 
-/** The composer's text box, with its suggestions and its keys. */
+/** The composer's text box, with its suggestions and its keys. It alone is drawn again at each key. */
 export function MessageInput({
   channelId,
-  value,
+  draftId,
   inputRef,
   onChange,
   ...props
 }: MessageInputProps): ReactNode {
   const { t } = useTranslation("chat");
   const { kind } = useConversationScope();
+  const value = useAppSelector((state) => selectDraft(state, draftId).body);
   // Counted from the end, the caret stays right as text is typed, whenever the platform reports the selection.
   const [afterCaret, setAfterCaret] = useState(0);
   const [menu, setMenu] = useState({ value, index: 0, isDismissed: false });
   const wantedCaret = useRef<number>(undefined);
   const typed = useRef(value);
+  const fitted = useRef(value);
 
   const caret = Math.max(0, value.length - afterCaret);
   const { index, isDismissed } = menu.value === value ? menu : { index: 0, isDismissed: false };
@@ -52,7 +56,8 @@ export function MessageInput({
     typed.current = value;
     const input = inputRef.current;
     if (!input) return;
-    fitHeight(input);
+    fitHeight(input, !value.startsWith(fitted.current));
+    fitted.current = value;
     if (wantedCaret.current !== undefined) placeCaret(input, wantedCaret.current);
     wantedCaret.current = undefined;
   }, [inputRef, value]);

@@ -5,16 +5,15 @@ import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 import { Button, FilterChips, Icon, ListRow, Notice, Section, Sheet, SwitchRow, Text } from "@/components/ui";
 import { space } from "@/core/theme";
-import { useAudience } from "@/hooks/useAudience";
+import { useAudience, type Target } from "@/hooks/useAudience";
 import { useDirectory } from "@/hooks/useDirectory";
 import { useMe } from "@/hooks/useMe";
-import type { Draft } from "@/store/drafts";
 import { noTarget } from "./DraftStrips";
 
 interface TargetSheetProps {
   channelId: string;
-  draft: Draft;
-  onChange: (changes: Partial<Draft>) => void;
+  draft: Target;
+  onChange: (changes: Target) => void;
   onClose: () => void;
 }
 

@@ -1,5 +1,5 @@
-export function fitHeight(input: HTMLTextAreaElement): void {
-  input.style.height = "auto";
+export function fitHeight(input: HTMLTextAreaElement, mayShrink: boolean): void {
+  if (mayShrink) input.style.height = "auto";
   input.style.height = `${input.scrollHeight}px`;
 }
 

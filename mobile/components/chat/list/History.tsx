@@ -83,7 +83,7 @@ export function History({
       {hasFailed ? (
         <Button compact variant="text" icon="refresh" label={label} onPress={load} />
       ) : (
-        <ActivityIndicator size={20} animating={Boolean(loading)} aria-label={label} />
+        loading && <ActivityIndicator size={20} aria-label={label} />
       )}
     </View>
   );
@@ -104,10 +104,10 @@ export function History({
         footer={<>{hasNewer && pageEdge(t("conversation.loadNewer"), newer)}</>}
         onStartReached={older}
         onEndReached={newer}
-        onAtEndChange={place.setAtEnd}
+        onDistanceChange={place.setDistance}
         onSeen={markSeen}
       />
-      {!place.isAtEnd && (
+      {(place.distance === "far" || (place.distance === "near" && unreadCount > 0)) && (
         <IconButton
           icon="arrow-down"
           variant="secondary"

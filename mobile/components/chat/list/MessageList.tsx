@@ -1,13 +1,13 @@
 import type { Message } from "@business-messaging/contract";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useCallback, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { space } from "@/core/theme";
-import { useListEnd } from "@/hooks/useListEnd";
+import { useListEnd, type EndDistance } from "@/hooks/useListEnd";
 import { useMe } from "@/hooks/useMe";
 import { useSettledCall } from "@/hooks/useSettledCall";
 import { ItemRow } from "./ItemRow";
-import { isMessage, keyOf, placementOf, type Item } from "./items";
+import { entriesOf, isMessage, keyOf, placementOf, type Item, type ListEntry } from "./items";
 import { restoreReadingOrder } from "./reading-order";
 
 interface MessageListProps {
@@ -22,7 +22,7 @@ interface MessageListProps {
   followsEnd: boolean;
   onStartReached: () => void;
   onEndReached: () => void;
-  onAtEndChange: (isAtEnd: boolean) => void;
+  onDistanceChange: (distance: EndDistance) => void;
   /** The newest message that has stayed on screen for a moment. */
   onSeen: (message: Message) => void;
 }
@@ -33,13 +33,14 @@ const seenAfterMs = 250;
 const seenHeight = 40;
 
 export function MessageList(props: MessageListProps): ReactNode {
-  const { items, startId, firstUnreadId, highlightedId, followsEnd, onAtEndChange, onSeen } = props;
+  const { items, startId, firstUnreadId, highlightedId, followsEnd, onDistanceChange, onSeen } = props;
   const myId = useMe().id;
-  const listRef = useRef<FlashListRef<Item>>(null);
-  const end = useListEnd(listRef, { startsAtEnd: !startId, followsEnd, onAtEndChange });
+  const listRef = useRef<FlashListRef<ListEntry>>(null);
+  const end = useListEnd(listRef, { startsAtEnd: !startId, followsEnd, onDistanceChange });
   // FlashList first draws only from the starting row on. A second pass adds those above, which a list too short to scroll would never get.
   const [isLaidOut, setLaidOut] = useState(false);
-  const keyExtractor = useCallback((item: Item) => keyOf(item, myId), [myId]);
+  const keyExtractor = useCallback(({ item }: ListEntry) => keyOf(item, myId), [myId]);
+  const entries = useMemo(() => entriesOf(items), [items]);
   const startIndex = startId ? items.findIndex((item) => isMessage(item) && item.id === startId) : -1;
 
   const onSettled = useSettledCall(
@@ -60,23 +61,26 @@ export function MessageList(props: MessageListProps): ReactNode {
     onSeen,
   );
 
-  function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
-    const id = isMessage(item) ? item.id : null;
-    return (
-      <ItemRow
-        item={item}
-        {...placementOf(item, items[index - 1], myId)}
-        isFirstUnread={id === firstUnreadId}
-        isHighlighted={id === highlightedId}
-      />
-    );
-  }
+  const renderItem = useCallback(
+    ({ item: { item, previous } }: { item: ListEntry }): ReactElement => {
+      const id = isMessage(item) ? item.id : null;
+      return (
+        <ItemRow
+          item={item}
+          {...placementOf(item, previous, myId)}
+          isFirstUnread={id === firstUnreadId}
+          isHighlighted={id === highlightedId}
+        />
+      );
+    },
+    [myId, firstUnreadId, highlightedId],
+  );
 
   return (
     <FlashList
       ref={listRef}
       testID="message-list"
-      data={items}
+      data={entries}
       extraData={isLaidOut}
       keyExtractor={keyExtractor}
       renderItem={renderItem}

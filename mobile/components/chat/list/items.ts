@@ -52,3 +52,22 @@ export function placementOf(item: Item, previous: Item | undefined, myId: string
     startsGroup: startsDay || gapMs > groupGapMs || !voice || voice !== voiceOf(previous, myId),
   };
 }
+
+export interface ListEntry {
+  item: Item;
+  previous?: Item;
+}
+
+const entries = new WeakMap<Item, ListEntry>();
+
+/** Pairs each item with the one before. An unchanged pair is the same object, so that the list skips its row. */
+export function entriesOf(items: readonly Item[]): ListEntry[] {
+  return items.map((item, index) => {
+    const previous = items[index - 1];
+    const known = entries.get(item);
+    if (known && known.previous === previous) return known;
+    const entry = { item, previous };
+    entries.set(item, entry);
+    return entry;
+  });
+}

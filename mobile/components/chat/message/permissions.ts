@@ -16,6 +16,8 @@ export function actionsOn(
 ): MessageAction[] {
   const isOwn = message.senderId === me.id;
   const isText = message.kind === "text";
+  // A ticket's thread is a record of what was said.
+  const isChangeable = isText && !isReadOnly && kind !== "ticket";
   const isChannel = kind === "role" || kind === "location";
   const offered: Record<MessageAction, boolean> = {
     reply: kind !== "ticket" && !isReadOnly,
@@ -23,8 +25,8 @@ export function actionsOn(
     request: isText && kind !== "ticket",
     reach: hasReach(message, me.id),
     languages: isOwn && isText && kind !== "ticket",
-    edit: isOwn && isText && !isReadOnly,
-    delete: isText && !isReadOnly && (isOwn || (me.isAdmin && isChannel)),
+    edit: isChangeable && isOwn,
+    delete: isChangeable && (isOwn || (me.isAdmin && isChannel)),
   };
   return (Object.keys(offered) as MessageAction[]).filter((action) => offered[action]);
 }
