@@ -43,7 +43,24 @@ export function FilterChips<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
-  const { gutter } = useLayout();
+  const { gutter, isWide } = useLayout();
+  const chips = (
+    <View role="radiogroup" aria-label={label} style={[styles.chips, isWide && styles.wrapped]}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          aria-checked={option.value === value}
+          selected={option.value === value}
+          label={option.label}
+          icon={option.icon}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+  // A mouse cannot scroll sideways.
+  if (isWide) return chips;
   return (
     <ScrollView
       horizontal
@@ -52,19 +69,7 @@ export function FilterChips<Value extends string>({
       style={[styles.scroller, { marginHorizontal: -gutter }]}
       contentContainerStyle={{ paddingHorizontal: gutter }}
     >
-      <View role="radiogroup" aria-label={label} style={styles.chips}>
-        {options.map((option) => (
-          <Chip
-            key={option.value}
-            role="radio"
-            aria-checked={option.value === value}
-            selected={option.value === value}
-            label={option.label}
-            icon={option.icon}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </View>
+      {chips}
     </ScrollView>
   );
 }
@@ -103,7 +108,8 @@ export function Segments<Value extends string>({
 
 const useStyles = makeStyles(({ colors }) => ({
   scroller: { flexGrow: 0, flexShrink: 0 },
-  chips: { flexDirection: "row", gap: space.sm },
+  chips: { flexDirection: "row", columnGap: space.sm },
+  wrapped: { flexWrap: "wrap" },
   target: {
     minHeight: touchTarget,
     minWidth: touchTarget,

@@ -35,8 +35,7 @@ export function dateLocaleOf(language: string): Locale {
   return dateLocales.get(language) ?? enUS;
 }
 
-/** Makes a language's words available, as to `i18n.getFixedT`, without switching to it. */
-export async function loadLanguage(language: InterfaceLanguage): Promise<void> {
+async function loadLanguage(language: InterfaceLanguage): Promise<void> {
   if (language === "en" || dateLocales.has(language)) return;
   const { dateLocale, catalogues } = await loadLanguagePack(language);
   for (const [namespace, catalogue] of Object.entries(catalogues)) {
