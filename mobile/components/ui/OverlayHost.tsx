@@ -58,6 +58,7 @@ export function OverlayHost(): ReactNode {
         <Snackbar
           key={toast.id}
           visible
+          pointerEvents="none"
           duration={toast.isError ? 7000 : 3500}
           onDismiss={dismissToast}
           wrapperStyle={styles.toastPlace}
@@ -98,8 +99,8 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   answers: { marginTop: space.lg },
   answer: { flexGrow: 1 },
-  toastPlace: { bottom: 72, alignItems: "center", pointerEvents: "none" },
-  toast: { width: "90%", maxWidth: 440, borderRadius: radius.card, pointerEvents: "none" },
+  toastPlace: { bottom: 136, alignItems: "center" },
+  toast: { width: "90%", maxWidth: 440, borderRadius: radius.card },
   errorToast: { backgroundColor: colors.danger },
   toastText: { flex: 1 },
 }));
