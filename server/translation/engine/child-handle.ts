@@ -1,4 +1,5 @@
 import { type ChildProcess, fork } from "node:child_process";
+import { createRequire } from "node:module";
 import path from "node:path";
 import type { ChildReply, ChildTask } from "./protocol";
 
@@ -10,7 +11,7 @@ const ENTRY = path.join(__dirname, `engine-child${EXTENSION}`);
 const ALLOCATOR_SETTINGS = { MALLOC_MMAP_THRESHOLD_: "6000000", MALLOC_TRIM_THRESHOLD_: "16000000" };
 
 function forkChild(): ChildProcess {
-  const loader = EXTENSION === ".ts" ? ["--require", require.resolve("tsx/cjs")] : [];
+  const loader = EXTENSION === ".ts" ? ["--require", createRequire(__filename).resolve("tsx/cjs")] : [];
   return fork(ENTRY, {
     execArgv: [...loader, "--expose-gc"],
     env: { ...ALLOCATOR_SETTINGS, ...process.env },
