@@ -188,8 +188,9 @@ test("an old message opens in its own stretch of history, which stays live and l
 test("an edit that overtakes the page it is on is not undone by that page", async () => {
   const [{ id }] = await sendNumbered(1);
   const device = await deviceOf(company.tom);
-  await device.open(channelId);
-  device.holdAnswer = async () => {
+  await eventually(() => expect(device.bodies(channelId)).toEqual(["Note 1"]));
+  device.holdAnswer = async (url) => {
+    if (!url.endsWith("/messages")) return;
     device.holdAnswer = () => {};
     await company.omar.patch(`/messages/${id}`, { body: "Corrected" });
     await eventually(() => expect(device.bodies(channelId)).toEqual(["Corrected"]));
@@ -230,6 +231,19 @@ test("a change of language by an admin re-reads what is cached", async () => {
       device.select("selectMessages", channelId).map(({ translations }: any) => translations.de),
     ).toEqual(["[de] Note 1", "[de] Note 2"]),
   );
+});
+
+test("a change of language that is undone after a drop leaves nothing in the other language", async () => {
+  const device = await deviceOf(company.tom);
+  await eventually(() => expect(device.select("selectHistory", channelId).loaded).toBe(true));
+  device.holdAnswer = (url) => url.endsWith("/messages") && device.setNetwork(false);
+  await sendNumbered(1);
+  await company.tom.patch("/me", { language: "fr" });
+  await eventually(() => expect(device.select("selectIsOnline")).toBe(false));
+  await company.tom.patch("/me", { language: "en" });
+  device.holdAnswer = () => {};
+  device.setNetwork(true);
+  await eventually(() => expectFreshState(device, company.tom));
 });
 
 test("a silent connection is found by the heartbeat, and what it swallowed is fetched", async () => {

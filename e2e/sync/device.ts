@@ -10,6 +10,7 @@ function loadApp() {
     const files = [
       "core/connection/client",
       "services/api",
+      "services/api-queries",
       "store",
       ...["banner", "channels", "connection", "drafts", "history", "message-actions", "messages"].map(
         (name) => `store/${name}`,
@@ -112,6 +113,8 @@ export class TestDevice {
   kill() {
     if (this.state.session.user) this.session = { user: this.state.session.user, method: "password" };
     this.stopClient();
+    // Cached queries hold timers, which would keep Jest running.
+    this.store.dispatch(this.app.serverApi.util.resetApiState());
   }
 
   async relaunch() {

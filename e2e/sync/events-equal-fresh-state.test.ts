@@ -63,7 +63,10 @@ beforeAll(async () => {
   server = await TestServer.start();
   devices = [new TestDevice(server), new TestDevice(server)];
 });
-afterAll(() => server.close());
+afterAll(async () => {
+  for (const device of devices) device.kill();
+  await server.close();
+});
 
 async function play(steps: Step[]) {
   const { ada, ines, tom, lea, omar, roles, channel } = await createCompany(server);

@@ -9,8 +9,8 @@ import { extendWindow, newestOf, putMessage, windowOf, type MessageWindow } from
 export interface Conversation extends MessageWindow {
   /** Every change up to this one is held. Only fetches raise it, since frames can overtake each other. */
   version: number;
-  /** The base tag that it was read in. */
-  language: string;
+  /** The base tag that it was read in, or null once it holds more than one. */
+  language: string | null;
   openedAt: number;
 }
 
@@ -58,6 +58,11 @@ function startOver(state: MessagesState, channelId: string, page: MessagePage, l
     openedAt,
   };
   delete state.excerpts[channelId];
+}
+
+/** A mixed conversation is read afresh, even if its reader has gone back to the first language by then. */
+function noteLanguage(conversation: Conversation | undefined, language: string): void {
+  if (conversation && conversation.language !== language) conversation.language = null;
 }
 
 /** Bounds what is held of conversations that nobody is looking at. */
@@ -116,6 +121,7 @@ export const messagesSlice = createSlice({
           failure: null,
           gone: false,
         });
+        noteLanguage(state.conversations[channelId], language);
         if (place === "latest") startOver(state, channelId, answer, language);
         else if (place === "around") state.excerpts[channelId] = windowOf(answer);
         else {
@@ -134,6 +140,7 @@ export const messagesSlice = createSlice({
             const page = { items: changes.messages, nextCursor: changes.nextCursor, newerCursor: null };
             startOver(state, changes.channelId, page, language);
           } else {
+            noteLanguage(conversation, language);
             for (const message of changes.messages) put(state, message, "fetch");
             conversation.version = highestVersion(changes.messages, conversation.version);
             trim(state, changes.channelId);
