@@ -9,18 +9,33 @@ import type { SettledText } from "../translation/translations";
 import { checkBody, mentionsIn, undeterminedLanguage } from "./compose";
 import type { ChatContext } from "./context";
 import { channelConversation, takeTimes, type Conversation } from "./conversations";
+import type { MessageChange } from "./events";
 import { givenRows } from "./given-rows";
-import { detailsOf, loadAudiences, loadMessages, requireVisible, sourceTextOf, storeDetails } from "./message-rows";
+import {
+  detailsOf,
+  loadAudiences,
+  loadMessages,
+  requireVisible,
+  sourceTextOf,
+  storeDetails,
+} from "./message-rows";
 import { mentionNotices } from "./notices";
 import { byLanguage, viewersOf } from "./visibility";
 
-type Touched = { id: string; channelId: string; languages?: string[] };
-
 /** Gives messages a new version, so that catch-up brings them, and tells their readers. */
-async function touch(context: ChatContext, tx: Transaction, orgId: string, messages: Touched[]): Promise<void> {
+async function touch(
+  context: ChatContext,
+  tx: Transaction,
+  orgId: string,
+  messages: MessageChange[],
+): Promise<void> {
   if (messages.length === 0) return;
   // Their conversations' rows exist, so only the ids matter.
-  const times = await takeTimes(context, tx, messages.map(({ channelId }) => channelConversation(orgId, channelId)));
+  const times = await takeTimes(
+    context,
+    tx,
+    messages.map(({ channelId }) => channelConversation(orgId, channelId)),
+  );
   const versions = messages.map(({ id }, index) => ({ id, version: times[index]! }));
   await tx.db
     .updateTable("messages")
@@ -31,27 +46,47 @@ async function touch(context: ChatContext, tx: Transaction, orgId: string, messa
   tx.publish({ type: "chat.messages", change: "changed", orgId, messages });
 }
 
-async function findReplies(tx: Transaction, ids: readonly string[]): Promise<Pick<MessageRow, "id" | "channelId" | "replyToId">[]> {
+async function findReplies(
+  tx: Transaction,
+  ids: readonly string[],
+): Promise<Pick<MessageRow, "id" | "channelId" | "replyToId">[]> {
   const replies = [];
   for (const chunk of chunked(ids, rowsPerStatement))
     replies.push(
-      await tx.db.selectFrom("messages").select(["id", "channelId", "replyToId"]).where("replyToId", "in", chunk).execute(),
+      await tx.db
+        .selectFrom("messages")
+        .select(["id", "channelId", "replyToId"])
+        .where("replyToId", "in", chunk)
+        .execute(),
     );
   return replies.flat();
 }
 
 /** What to store in a message, or null to leave it as it is. */
-type Revise = (tx: Transaction, row: MessageRow, conversation: Conversation) => Promise<Partial<MessageRow> | null>;
+type Revise = (
+  tx: Transaction,
+  row: MessageRow,
+  conversation: Conversation,
+) => Promise<Partial<MessageRow> | null>;
 
 /** Changes one message under its conversation's lock, so that `revise` sees the latest row and no change is lost. */
-function reviseMessage(context: ChatContext, caller: Caller, messageId: string, revise: Revise): Promise<MessageRow> {
+function reviseMessage(
+  context: ChatContext,
+  caller: Caller,
+  messageId: string,
+  revise: Revise,
+): Promise<MessageRow> {
   return context.transact(async (tx) => {
     const { conversation } = await requireVisible(tx.db, caller, messageId);
     const [changedAt] = await takeTimes(context, tx, [conversation]);
     const row = (await loadMessages(tx.db, [messageId])).get(messageId)!;
     const changes = await revise(tx, row, conversation);
     if (!changes) return row;
-    await tx.db.updateTable("messages").set({ ...changes, changedAt }).where("id", "=", messageId).execute();
+    await tx.db
+      .updateTable("messages")
+      .set({ ...changes, changedAt })
+      .where("id", "=", messageId)
+      .execute();
     const { orgId, id: channelId } = conversation;
     tx.publish({ type: "chat.messages", change: "changed", orgId, messages: [{ id: messageId, channelId }] });
     if ("body" in changes) await touch(context, tx, orgId, await findReplies(tx, [messageId]));
@@ -64,7 +99,12 @@ function refuseIfRecord(row: MessageRow, conversation: Conversation): void {
   if (row.kind === "system" || conversation.kind === "ticket") throw new Refusal("message_not_editable");
 }
 
-export function editMessage(context: ChatContext, caller: Caller, messageId: string, typed: string): Promise<MessageRow> {
+export function editMessage(
+  context: ChatContext,
+  caller: Caller,
+  messageId: string,
+  typed: string,
+): Promise<MessageRow> {
   const { translations, push, clock } = context;
   const { user, roster } = caller;
   return reviseMessage(context, caller, messageId, async (tx, row, conversation) => {
@@ -77,14 +117,24 @@ export function editMessage(context: ChatContext, caller: Caller, messageId: str
     const before = detailsOf(row);
     const mentions = mentionsIn(caller, conversation, body);
     const text = { body, sourceLang: translations.detect(roster, body, user.language) };
-    const viewers = viewersOf(roster, conversation, row, (await loadAudiences(tx.db, [row])).get(row.audienceId));
-    const owed = { ...sourceTextOf(user.orgId, { ...row, ...text }), languages: [...byLanguage(viewers).keys()] };
+    const viewers = viewersOf(
+      roster,
+      conversation,
+      row,
+      (await loadAudiences(tx.db, [row])).get(row.audienceId),
+    );
+    const owed = {
+      ...sourceTextOf(user.orgId, { ...row, ...text }),
+      languages: [...byLanguage(viewers).keys()],
+    };
     await translations.forget(tx, [row.id]);
     await translations.owe(tx, [owed], "live");
 
     const everyoneWasTold = row.audienceId === row.id || conversation.kind === "dm";
-    const added = mentions?.filter(({ userId }) => !before.mentions?.some((old) => old.userId === userId)) ?? [];
-    if (!everyoneWasTold && added.length > 0) await push.send(tx, mentionNotices(conversation, row, viewers, added));
+    const added =
+      mentions?.filter(({ userId }) => !before.mentions?.some((old) => old.userId === userId)) ?? [];
+    if (!everyoneWasTold && added.length > 0)
+      await push.send(tx, mentionNotices(conversation, row, viewers, added));
     return { ...text, details: storeDetails({ ...before, mentions }), editedAt: clock.now() };
   });
 }
@@ -92,7 +142,8 @@ export function editMessage(context: ChatContext, caller: Caller, messageId: str
 export function deleteMessage(context: ChatContext, caller: Caller, messageId: string): Promise<MessageRow> {
   const { user } = caller;
   return reviseMessage(context, caller, messageId, async (tx, row, conversation) => {
-    if (row.senderId !== user.id && !(user.isAdmin && conversation.kind === "channel")) throw new Refusal("not_your_message");
+    if (row.senderId !== user.id && !(user.isAdmin && conversation.kind === "channel"))
+      throw new Refusal("not_your_message");
     refuseIfRecord(row, conversation);
     if (row.deletedAt !== null) return null;
 
@@ -153,14 +204,19 @@ export async function followTranslations(
     const rows = [...(await loadMessages(tx.db, byMessage.keys())).values()];
 
     // A reader who loaded a message just before its edit or deletion can have asked for the old words again.
-    const outdated = byId(rows.filter(({ id, body }) => byMessage.get(id)!.some((text) => text.body !== body)));
+    const outdated = byId(
+      rows.filter(({ id, body }) => byMessage.get(id)!.some((text) => text.body !== body)),
+    );
     if (outdated.size > 0) await context.translations.forget(tx, [...outdated.keys()]);
 
-    const touched = new Map<string, Touched>();
-    const add = ({ id, channelId }: Touched, translatedId: string): void => {
+    const touched = new Map<string, MessageChange>();
+    const add = ({ id, channelId }: MessageChange, translatedId: string): void => {
       const earlier = touched.get(id);
       const forAll = outdated.has(translatedId) || (earlier && !earlier.languages);
-      const languages = [...(earlier?.languages ?? []), ...byMessage.get(translatedId)!.map(({ language }) => language)];
+      const languages = [
+        ...(earlier?.languages ?? []),
+        ...byMessage.get(translatedId)!.map(({ language }) => language),
+      ];
       touched.set(id, { id, channelId, languages: forAll ? undefined : languages });
     };
     for (const row of rows) add(row, row.id);

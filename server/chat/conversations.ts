@@ -37,7 +37,14 @@ export function directConversation(orgId: string, userIds: [string, string]): Co
 }
 
 export function newThread(orgId: string, requesterId: string, departmentId: string): Conversation {
-  return { id: threadPrefix + newId(), orgId, kind: "ticket", ...nobody, firstUserId: requesterId, departmentId };
+  return {
+    id: threadPrefix + newId(),
+    orgId,
+    kind: "ticket",
+    ...nobody,
+    firstUserId: requesterId,
+    departmentId,
+  };
 }
 
 export function isThreadId(channelId: string): boolean {
@@ -69,7 +76,7 @@ export async function findConversations(
  * commit, so on any number of nodes the order of these times is the order of commits. A missing row is made here.
  */
 export async function takeTimes(
-  { engine, clock }: ChatContext,
+  { engine, clock }: Pick<ChatContext, "engine" | "clock">,
   tx: Transaction,
   entries: readonly Conversation[],
 ): Promise<number[]> {
@@ -83,7 +90,13 @@ export async function takeTimes(
     .columns(columnNames)
     .expression(
       tx.db
-        .selectFrom(givenRows(engine, inLockOrder(wanted, ({ id }) => id), columnTypes))
+        .selectFrom(
+          givenRows(
+            engine,
+            inLockOrder(wanted, ({ id }) => id),
+            columnTypes,
+          ),
+        )
         .selectAll()
         .where(everyRow),
     )

@@ -7,7 +7,6 @@ import type { Identity } from "./chat";
 import type { Composed } from "./compose";
 import type { ChatContext } from "./context";
 import { findConversations } from "./conversations";
-import type { MessagesPosted } from "./events";
 import { everyRow, givenRows, inLockOrder } from "./given-rows";
 import { accessColumns, accessOf, visibleToGiven, type Access } from "./visibility";
 
@@ -34,7 +33,11 @@ function furthest<Each extends Read>(reads: readonly Each[]): Each[] {
 }
 
 /** Moves cursors forward, never back. Answers with those that passed someone else's message. */
-async function storeCursors({ engine }: ChatContext, tx: Transaction, reads: readonly Read[]): Promise<Read[]> {
+async function storeCursors(
+  { engine }: ChatContext,
+  tx: Transaction,
+  reads: readonly Read[],
+): Promise<Read[]> {
   if (reads.length === 0) return [];
   const { rows } = await sql<Read & { passed: 1 | null }>`
     insert into "readCursors" ("userId", "channelId", "lastReadAt", "previousReadAt")
@@ -67,27 +70,25 @@ async function countReads({ engine }: ChatContext, tx: Transaction, reads: reado
 
 /**
  * Sending reads everything before the message or, where it waited in the outbox, only what its sender had seen.
- * Answers with the cursors of the first kind.
+ * Answers with the ids of the messages that their senders' cursors now stand on.
  */
 export async function moveSendersCursors(
   context: ChatContext,
   tx: Transaction,
   stored: readonly Composed[],
-): Promise<MessagesPosted["caughtUp"]> {
+): Promise<Set<string>> {
   const reads = furthest(
-    stored.map(({ access, row: { createdAt }, seenThrough }) => {
+    stored.map(({ access, row: { id, createdAt }, seenThrough }) => {
       const seen = seenThrough === undefined ? createdAt : seenThrough === null ? 0 : Date.parse(seenThrough);
-      return { ...access, through: Math.min(seen, createdAt), isCaughtUp: seen >= createdAt };
+      return { ...access, through: Math.min(seen, createdAt), standsOn: seen >= createdAt ? id : undefined };
     }),
   );
   const passed = await storeCursors(context, tx, reads);
   await countReads(context, tx, passed);
   if (passed.length > 0) await context.push.markRead(tx, passed);
-  const behind = reads.filter(({ isCaughtUp }) => !isCaughtUp);
+  const behind = reads.filter(({ standsOn }) => !standsOn);
   if (behind.length > 0) tx.publish({ type: "chat.summaries", change: "cursors", readers: behind });
-  return reads
-    .filter(({ isCaughtUp }) => isCaughtUp)
-    .map(({ userId, channelId, through }) => ({ userId, channelId, lastReadAt: through }));
+  return new Set(reads.flatMap(({ standsOn }) => standsOn ?? []));
 }
 
 interface ReadRequest extends Identity {
@@ -95,12 +96,20 @@ interface ReadRequest extends Identity {
   messageId: string;
 }
 
-async function markAllRead(context: ChatContext, tx: Transaction, requests: ReadRequest[]): Promise<(Access | Refusal)[]> {
+async function markAllRead(
+  context: ChatContext,
+  tx: Transaction,
+  requests: ReadRequest[],
+): Promise<(Access | Refusal)[]> {
   const allowed: (Access & { index: number; messageId: string })[] = [];
   const numbered = requests.map((request, index) => ({ ...request, index }));
   for (const [orgId, own] of groupBy(numbered, (request) => request.orgId)) {
     const roster = await context.rosters.current(orgId, tx);
-    const conversations = await findConversations(tx.db, roster, own.map(({ channelId }) => channelId));
+    const conversations = await findConversations(
+      tx.db,
+      roster,
+      own.map(({ channelId }) => channelId),
+    );
     for (const { userId, channelId, messageId, index } of own) {
       const access = accessOf({ user: roster.users.get(userId)!, roster }, conversations.get(channelId));
       if (access) allowed.push({ ...access, index, messageId: messageId.toWellFormed() });
@@ -111,15 +120,21 @@ async function markAllRead(context: ChatContext, tx: Transaction, requests: Read
       select case when messages."channelId" = given."channelId" then messages."createdAt" end
       from messages where messages.id = given."messageId" and ${visibleToGiven}
     ) as through
-    from ${givenRows(context.engine, allowed, { ...accessColumns, index: "bigint", messageId: "text" })}`.execute(tx.db);
+    from ${givenRows(context.engine, allowed, { ...accessColumns, index: "bigint", messageId: "text" })}`.execute(
+    tx.db,
+  );
 
-  const reads = furthest(rows.map(({ index: _, through, ...access }) => ({ ...access, through: through ?? 0 })));
+  const reads = furthest(
+    rows.map(({ index: _, through, ...access }) => ({ ...access, through: through ?? 0 })),
+  );
   if (reads.length > 0) {
     await countReads(context, tx, await storeCursors(context, tx, reads));
     await context.push.markRead(tx, reads);
     tx.publish({ type: "chat.summaries", change: "cursors", readers: reads });
   }
-  const outcomes = new Map(rows.map((row) => [row.index, row.through === null ? new Refusal("not_found") : row]));
+  const outcomes = new Map(
+    rows.map((row) => [row.index, row.through === null ? new Refusal("not_found") : row]),
+  );
   return requests.map((_, index) => outcomes.get(index) ?? new Refusal("channel_not_found"));
 }
 

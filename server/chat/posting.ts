@@ -1,3 +1,4 @@
+import type { BusEvent } from "../db/bus";
 import { toFlag } from "../db/columns";
 import type { MessageRow } from "../db/tables/chat";
 import type { Transaction } from "../db/transaction";
@@ -9,6 +10,7 @@ import { compose, newMessageRow, type Composed, type Outgoing } from "./compose"
 import type { ChatContext } from "./context";
 import { findConversations, takeTimes, type Conversation } from "./conversations";
 import { moveSendersCursors } from "./cursors";
+import { contentsAtHand } from "./events";
 import { everyRow, givenRows } from "./given-rows";
 import { loadAudiences, loadMessages, sourceTextOf, storeDetails } from "./message-rows";
 import { noticesOf } from "./notices";
@@ -35,18 +37,27 @@ const newMessageColumns = {
 } as const;
 
 /** Gives each row its time, and answers with those stored: a clientId that its sender has used before is passed over. */
-async function insertMessages<Entry extends { row: MessageRow; conversation: Conversation }>(
-  context: ChatContext,
+export async function insertMessages<Entry extends { row: MessageRow; conversation: Conversation }>(
+  context: Pick<ChatContext, "engine" | "clock">,
   tx: Transaction,
   entries: readonly Entry[],
 ): Promise<Entry[]> {
   if (entries.length === 0) return [];
-  const times = await takeTimes(context, tx, entries.map(({ conversation }) => conversation));
+  const times = await takeTimes(
+    context,
+    tx,
+    entries.map(({ conversation }) => conversation),
+  );
   const rows = entries.map(({ row }, index) => Object.assign(row, { createdAt: times[index]! }));
   const inserted = await tx.db
     .insertInto("messages")
     .columns(Object.keys(newMessageColumns) as (keyof MessageRow)[])
-    .expression(tx.db.selectFrom(givenRows(context.engine, rows, newMessageColumns)).selectAll().where(everyRow))
+    .expression(
+      tx.db
+        .selectFrom(givenRows(context.engine, rows, newMessageColumns))
+        .selectAll()
+        .where(everyRow),
+    )
     .onConflict((conflict) => conflict.columns(["senderId", "clientId"]).doNothing())
     .returning("id")
     .execute();
@@ -54,7 +65,11 @@ async function insertMessages<Entry extends { row: MessageRow; conversation: Con
   return entries.filter(({ row }) => stored.has(row.id));
 }
 
-async function storeAudiences({ engine }: ChatContext, tx: Transaction, stored: readonly Composed[]): Promise<void> {
+async function storeAudiences(
+  { engine }: ChatContext,
+  tx: Transaction,
+  stored: readonly Composed[],
+): Promise<void> {
   for (const { row, details, viewers, conversation } of stored) {
     if (row.audienceId !== row.id) continue;
     const { id: messageId, senderId, channelId, createdAt } = row;
@@ -80,7 +95,13 @@ async function storeAudiences({ engine }: ChatContext, tx: Transaction, stored: 
       .execute();
     const userIds = audience.filter(({ awaiting }) => awaiting).map(({ userId }) => userId);
     if (userIds.length > 0)
-      tx.publish({ type: "chat.summaries", change: "channel", orgId: conversation.orgId, channelId, userIds });
+      tx.publish({
+        type: "chat.summaries",
+        change: "channel",
+        orgId: conversation.orgId,
+        channelId,
+        userIds,
+      });
   }
 }
 
@@ -88,17 +109,24 @@ function announce(
   tx: Transaction,
   roster: Roster,
   stored: readonly Pick<Composed, "row" | "conversation">[],
-  caughtUp: { userId: string; channelId: string; lastReadAt: number }[],
+  caughtUp?: ReadonlySet<string>,
 ): void {
-  tx.publish({
+  const event: BusEvent<"chat.messages"> = {
     type: "chat.messages",
     change: "posted",
     orgId: roster.organization.id,
-    rosterVersion: roster.version,
-    conversations: [...byId(stored.map(({ conversation }) => conversation)).values()],
-    rows: stored.map(({ row }) => row),
-    caughtUp,
+    messages: stored.map(({ row: { id, channelId } }) => ({
+      id,
+      channelId,
+      caughtUp: caughtUp?.has(id) || undefined,
+    })),
+  };
+  contentsAtHand.set(event, {
+    roster,
+    rows: byId(stored.map(({ row }) => row)),
+    conversations: byId(stored.map(({ conversation }) => conversation)),
   });
+  tx.publish(event);
 }
 
 type PostedRow = Pick<MessageRow, "id" | "channelId" | "senderId" | "createdAt" | "internal">;
@@ -118,7 +146,8 @@ async function findEarlier(tx: Transaction, sends: readonly Send[]): Promise<Map
       .where("senderId", "=", userId)
       .where("clientId", "in", [...byClientId.keys()])
       .execute();
-    for (const row of rows) for (const send of byClientId.get(row.clientId)!) earlier.set(send, toPosted(row, true));
+    for (const row of rows)
+      for (const send of byClientId.get(row.clientId)!) earlier.set(send, toPosted(row, true));
   }
   return earlier;
 }
@@ -130,9 +159,20 @@ export async function postMessages(
   roster: Roster,
   sends: readonly Send[],
 ): Promise<(Posted | Refusal)[]> {
-  const conversations = await findConversations(tx.db, roster, sends.map(({ outgoing }) => outgoing.channelId));
-  const originals = await loadMessages(tx.db, sends.flatMap(({ outgoing }) => outgoing.replyToId ?? []));
-  const surroundings = { conversations, originals, audiences: await loadAudiences(tx.db, [...originals.values()]) };
+  const conversations = await findConversations(
+    tx.db,
+    roster,
+    sends.map(({ outgoing }) => outgoing.channelId),
+  );
+  const originals = await loadMessages(
+    tx.db,
+    sends.flatMap(({ outgoing }) => outgoing.replyToId ?? []),
+  );
+  const surroundings = {
+    conversations,
+    originals,
+    audiences: await loadAudiences(tx.db, [...originals.values()]),
+  };
   const checked = sends.map(({ userId, outgoing }): Composed | Refusal => {
     try {
       return compose(context, { user: roster.users.get(userId)!, roster }, outgoing, surroundings);
@@ -142,12 +182,19 @@ export async function postMessages(
     }
   });
 
-  const stored = await insertMessages(context, tx, checked.filter((each): each is Composed => !(each instanceof Refusal)));
+  const stored = await insertMessages(
+    context,
+    tx,
+    checked.filter((each): each is Composed => !(each instanceof Refusal)),
+  );
   if (stored.length > 0) {
     await storeAudiences(context, tx, stored);
     const owed = stored
       .filter(({ row }) => row.body)
-      .map(({ row, viewers }) => ({ ...sourceTextOf(roster.organization.id, row), languages: [...byLanguage(viewers).keys()] }));
+      .map(({ row, viewers }) => ({
+        ...sourceTextOf(roster.organization.id, row),
+        languages: [...byLanguage(viewers).keys()],
+      }));
     await context.translations.owe(tx, owed, "live");
     announce(tx, roster, stored, await moveSendersCursors(context, tx, stored));
     const notices = stored.flatMap(noticesOf);
@@ -156,9 +203,13 @@ export async function postMessages(
 
   // A retry is answered as the first attempt was, even where the checks would refuse it now.
   const isStored = new Set<Composed | Refusal>(stored);
-  const earlier = await findEarlier(tx, sends.filter((_, index) => !isStored.has(checked[index]!)));
+  const earlier = await findEarlier(
+    tx,
+    sends.filter((_, index) => !isStored.has(checked[index]!)),
+  );
   return checked.map(
-    (each, index) => earlier.get(sends[index]!) ?? (each instanceof Refusal ? each : toPosted(each.row, false)),
+    (each, index) =>
+      earlier.get(sends[index]!) ?? (each instanceof Refusal ? each : toPosted(each.row, false)),
   );
 }
 
@@ -169,14 +220,24 @@ export async function postSystemLines(
 ): Promise<void> {
   for (const [orgId, lines] of groupBy(drafts, (draft) => draft.orgId)) {
     const roster = await context.rosters.current(orgId, tx);
-    const conversations = await findConversations(tx.db, roster, lines.map(({ channelId }) => channelId));
+    const conversations = await findConversations(
+      tx.db,
+      roster,
+      lines.map(({ channelId }) => channelId),
+    );
     const entries = lines.map(({ channelId, actorId, line, internal }) => {
       const conversation = conversations.get(channelId);
       if (!conversation) throw new Refusal("channel_not_found");
       const details = storeDetails({ system: line });
-      const row = newMessageRow({ channelId, senderId: actorId, kind: "system", internal: toFlag(internal), details });
+      const row = newMessageRow({
+        channelId,
+        senderId: actorId,
+        kind: "system",
+        internal: toFlag(internal),
+        details,
+      });
       return { row, conversation };
     });
-    announce(tx, roster, await insertMessages(context, tx, entries), []);
+    announce(tx, roster, await insertMessages(context, tx, entries));
   }
 }

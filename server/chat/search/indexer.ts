@@ -94,8 +94,7 @@ export class Indexer {
   constructor(private readonly context: ChatContext) {
     context.bus.on("chat.messages", (event) => {
       const note = { orgId: event.orgId };
-      for (const { channelId } of event.change === "posted" ? event.rows : event.messages)
-        this.changed.set(channelId, note);
+      for (const { channelId } of event.messages) this.changed.set(channelId, note);
     });
     context.bus.on("bus.gap", () => void (this.sweptThrough = ""));
   }

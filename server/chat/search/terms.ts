@@ -18,12 +18,14 @@ const maxQueryWords = 16;
 
 // Scripts that put no spaces between words are indexed by single characters and by pairs.
 const unspaced = String.raw`\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Thai}\p{Script=Lao}\p{Script=Khmer}\p{Script=Myanmar}ー`;
+const unspacedStart = new RegExp(`^[${unspaced}]`, "u");
 const runs = new RegExp(
-  String.raw`([${unspaced}]+)|(?:(?![${unspaced}])[\p{L}\p{N}])(?:(?![${unspaced}])[\p{L}\p{N}\p{M}])*`,
-  "gu",
+  String.raw`[${unspaced}]+|[[\p{L}\p{N}]--[${unspaced}]][[\p{L}\p{N}\p{M}]--[${unspaced}]]*`,
+  "gv",
 );
 
-const runsOf = (text: string): RegExpExecArray[] => [...foldText(text).normalize("NFC").matchAll(runs)];
+const runsOf = (text: string): string[] => foldText(text).normalize("NFC").match(runs) ?? [];
+const isUnspaced = (run: string): boolean => unspacedStart.test(run);
 const pairsOf = (characters: string[]): string[] =>
   characters.slice(1).map((second, index) => characters[index] + second);
 const shortened = (word: string): string =>
@@ -31,8 +33,8 @@ const shortened = (word: string): string =>
 
 export function wordsToIndex(texts: readonly string[]): string[] {
   const words = new Set<string>();
-  for (const [run, isUnspaced] of runsOf(texts.join(" "))) {
-    if (isUnspaced) for (const term of [...run, ...pairsOf([...run])]) words.add(term);
+  for (const run of runsOf(texts.join(" "))) {
+    if (isUnspaced(run)) for (const term of [...run, ...pairsOf([...run])]) words.add(term);
     else words.add(shortened(run));
   }
   return [...words];
@@ -41,13 +43,13 @@ export function wordsToIndex(texts: readonly string[]): string[] {
 export function wordsToFind(query: string): Omit<SearchTerms, "scopes"> {
   const found = runsOf(query);
   const last = found.at(-1);
-  const isUnfinished = last && !last[1] && last[0].length >= minPrefixLength;
-  const words = (isUnfinished ? found.slice(0, -1) : found).flatMap(([run, isUnspaced]) =>
-    isUnspaced && [...run].length > 1 ? pairsOf([...run]) : shortened(run),
+  const isUnfinished = last && !isUnspaced(last) && last.length >= minPrefixLength;
+  const words = (isUnfinished ? found.slice(0, -1) : found).flatMap((run) =>
+    isUnspaced(run) && [...run].length > 1 ? pairsOf([...run]) : shortened(run),
   );
   return {
     words: [...new Set(words)].slice(0, maxQueryWords),
-    prefix: isUnfinished ? shortened(last[0]) : undefined,
+    prefix: isUnfinished ? shortened(last) : undefined,
   };
 }
 
