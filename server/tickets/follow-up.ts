@@ -14,53 +14,59 @@ export interface FollowUpRun {
   closed: number;
 }
 
-/** A batch commits its tickets, timeline and notifications together, so a crash neither loses nor doubles a reminder. */
+/**
+ * Closes what has waited too long, and only then reminds about what is due. A batch commits its tickets, timeline and
+ * notifications together, so a crash neither loses nor doubles a reminder.
+ */
 async function handleBatch(
   desk: Desk,
   tx: Transaction,
   orgId: string,
-  outcome: keyof FollowUpRun,
   startedAt: number,
-): Promise<number> {
+): Promise<FollowUpRun & { isLast: boolean }> {
   const moment = await takeTurn(desk, tx, orgId, null);
-  const [column, passed] =
-    outcome === "closed"
-      ? (["closesAt", startedAt] as const)
-      : (["dueFrom", startedAt - moment.roster.organization.followUpHours * hour] as const);
-  const tickets = await tx.db
-    .selectFrom("tickets")
-    .select(stateColumns)
-    .where("orgId", "=", orgId)
-    .where(column, "<=", passed)
-    .orderBy(column)
-    .limit(ticketsPerBatch)
-    .execute();
-  const revisions = tickets.map((ticket) => new Revision(ticket, moment));
-  for (const revision of revisions) {
-    if (outcome === "closed") revision.timeOut();
-    else revision.fallDue();
+
+  async function handle(
+    column: "closesAt" | "dueFrom",
+    passed: number,
+    limit: number,
+    change: (revision: Revision) => Revision,
+  ): Promise<number> {
+    const tickets = await tx.db
+      .selectFrom("tickets")
+      .select(stateColumns)
+      .where("orgId", "=", orgId)
+      .where(column, "<=", passed)
+      .orderBy(column)
+      .limit(limit)
+      .execute();
+    const revisions = tickets.map((ticket) => change(new Revision(ticket, moment)));
+    await saveRevisions(desk, tx, revisions);
+    return tickets.length;
   }
-  await saveRevisions(desk, tx, revisions);
-  return tickets.length;
+
+  const dueSince = startedAt - moment.roster.organization.followUpHours * hour;
+  const closed = await handle("closesAt", startedAt, ticketsPerBatch, (revision) => revision.timeOut());
+  const reminded = await handle("dueFrom", dueSince, ticketsPerBatch - closed, (revision) => revision.fallDue());
+  const isLast = closed + reminded < ticketsPerBatch;
+  if (isLast) await tx.db.updateTable("ticketDesks").set({ lastRunAt: startedAt }).where("orgId", "=", orgId).execute();
+  return { closed, reminded, isLast };
 }
 
-/** Closes what has waited too long, then reminds about what is due. Any number of runs and nodes may overlap. */
+/** Any number of runs and nodes may overlap. One organization's failure does not keep the others waiting. */
 export async function runFollowUp(desk: Desk, stopping?: AbortSignal): Promise<FollowUpRun> {
   const { db, clock, transact, log } = desk.core;
   const run: FollowUpRun = { reminded: 0, closed: 0 };
 
   async function followUp(orgId: string): Promise<void> {
     const startedAt = clock.now();
-    for (const outcome of ["closed", "reminded"] as const) {
-      let handled: number;
-      do {
-        if (stopping?.aborted) return;
-        handled = await transact((tx) => handleBatch(desk, tx, orgId, outcome, startedAt));
-        run[outcome] += handled;
-        if (handled === ticketsPerBatch) await sleep(restMs);
-      } while (handled === ticketsPerBatch);
+    while (!stopping?.aborted) {
+      const batch = await transact((tx) => handleBatch(desk, tx, orgId, startedAt));
+      run.closed += batch.closed;
+      run.reminded += batch.reminded;
+      if (batch.isLast) return;
+      await sleep(restMs);
     }
-    await db.updateTable("ticketDesks").set({ lastRunAt: startedAt }).where("orgId", "=", orgId).execute();
   }
 
   const failures: unknown[] = [];

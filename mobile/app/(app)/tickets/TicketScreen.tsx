@@ -25,7 +25,6 @@ import { selectIsOnline } from "@/store/connection";
 import { useAppSelector } from "@/store/hooks";
 import { selectTicket } from "@/store/tickets";
 
-const sheets = { status: StatusSheet, assignee: AssigneeSheet, department: DepartmentSheet };
 const detailsWidth = 360;
 const sideBySideWidth = 960;
 
@@ -36,11 +35,12 @@ function OpenTicket({ ticket, messageId }: { ticket: Ticket; messageId?: string 
   const { isOwn, department, requester } = useTicketWords(ticket);
   const actions = useTicketActions(ticket);
   const mayChange = useAppSelector(selectIsOnline) && ticket.mayWork && ticket.status !== "closed";
-  const [open, setOpen] = useState<keyof typeof sheets | "details" | null>(null);
+  const [open, setOpen] = useState<"status" | "assignee" | "department" | "details" | null>(null);
   // Fetched ahead, so that the picker opens filled.
   ticketsApi.useAssigneesQuery(ticket.id, { skip: !mayChange });
   const close = () => setOpen(null);
-  const ChangeSheet = mayChange && open && open !== "details" && sheets[open];
+  const changing = mayChange && open;
+  const sheetProps = { ticket, actions, onClose: close };
 
   useHeader({
     title: t("title", { number: ticket.number }),
@@ -83,7 +83,9 @@ function OpenTicket({ ticket, messageId }: { ticket: Ticket; messageId?: string 
       <Sheet visible={open === "details"} title={t("detail.details")} onClose={close}>
         {details}
       </Sheet>
-      {ChangeSheet && <ChangeSheet ticket={ticket} actions={actions} onClose={close} />}
+      {changing === "status" && <StatusSheet {...sheetProps} />}
+{changing === "assignee" && <AssigneeSheet {...sheetProps} />}
+{changing === "department" && <DepartmentSheet {...sheetProps} />}
     </FixedScreen>
   );
 }
