@@ -1,4 +1,5 @@
 import type { TicketStatus } from "@business-messaging/contract";
+import { setImmediate as nextTurn } from "node:timers/promises";
 import fc from "fast-check";
 import { createOrganization, TestServer } from "../../__tests__/support";
 import { day, hour } from "../../platform/clock";
@@ -137,6 +138,8 @@ it("forgets no ticket and repeats no reminder over 60 days of replies, nagging, 
       raising = createRaising(desk);
     }
     await runJob();
+    // SQLite never yields, and the HTTP client must get to see that a restart closed its connection.
+    await nextTurn();
   }
 
   const { db } = desk.core;
