@@ -67,6 +67,21 @@ describe("unread counts", () => {
     expect(JSON.stringify(omars.received)).not.toContain("zq1x");
   });
 
+  test("a read that the server could not take is sent again", async () => {
+    await sendNumbered(1);
+    const device = await deviceOf(company.tom);
+    await device.open(channelId);
+    device.passOutgoing = (_frame, answer) => {
+      device.passOutgoing = () => true;
+      answer({ type: "error", code: "rate_limited" });
+      return false;
+    };
+    device.run("markRead", device.select("selectMessages", channelId)[0]);
+    await eventually(async () =>
+      expect((await company.tom.get(`/channels/${channelId}`)).unreadCount).toBe(0),
+    );
+  });
+
   test("reading offline survives a restart, and many reads make few frames", async () => {
     await sendNumbered(10);
     const device = await deviceOf(company.tom, { timings: { readCursorMs: 60_000 } });

@@ -11,7 +11,7 @@ import { changesFetched, channelLost } from "./events";
 import { fetchInStep, inSession, selectReaderLanguage } from "./fetch-in-step";
 import { loadLatest } from "./history";
 import { keepIfSame } from "./message-window";
-import { selectHistory } from "./messages";
+import { heldLimits, selectHistory } from "./messages";
 import { summaryFetched } from "./notifications";
 import { userUpdated } from "./session";
 
@@ -79,6 +79,7 @@ export const synchronize: Step = async (dispatch) => {
 
 export const prefetchConversations: Step = async (dispatch, getState) => {
   for (const { id } of selectChannels(getState()).slice(0, prefetched.channels)) {
+    if (Object.keys(getState().messages.conversations).length >= heldLimits.conversations) return;
     const { loaded, loading } = selectHistory(getState(), id);
     if (!loaded && !loading) await inSession(() => dispatch(loadLatest(id, prefetched.messages)));
   }

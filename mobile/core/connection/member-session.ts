@@ -44,6 +44,7 @@ export function runMemberSession(
     onFrame(frame) {
       dispatch(frameReceived(frame, userId));
       outbox.hear(frame);
+      reads.hear(frame);
       if (frame.type === "directory.changed") catchUp.request();
     },
     onDown() {
@@ -73,9 +74,11 @@ export function runMemberSession(
   }
 
   function onNetwork(hasNetwork: boolean): void {
+    // An attempt that began with no network is as dead as a socket that has just lost it.
+    const isDead = !hasNetwork || (!getState().connection.hasNetwork && !link.isReady);
     dispatch(connectionChanged({ hasNetwork }));
+    if (isDead) link.drop();
     if (hasNetwork) link.wake();
-    else link.drop();
   }
 
   function onForeground(inForeground: boolean): void {

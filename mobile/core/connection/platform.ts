@@ -40,3 +40,6 @@ export type Timings = typeof defaultTimings;
 export function retryDelay(failures: number, { firstRetryMs, longestRetryMs }: Timings): number {
   return Math.min(longestRetryMs, firstRetryMs * 2 ** failures) * (0.5 + Math.random() / 2);
 }
+
+/** The same frame may succeed later. */
+export const isPassingFailure = (code: string): boolean => code === "rate_limited" || code === "server_error";

@@ -1,5 +1,7 @@
+import type { ServerFrame } from "@business-messaging/contract";
 import type { AppStore } from "@/store";
 import type { Link } from "./link";
+import { isPassingFailure } from "./platform";
 import { Timer } from "./timer";
 
 /** Tells the server how far the member has read: the first time at once, and then no more often than `pauseMs`. */
@@ -28,7 +30,14 @@ export class ReadSender {
     }
   }
 
-  /** What was sent and not confirmed goes again: on a new socket, or after the server refused a frame. */
+  /** A refusal does not say which frame it answers, so all that is unconfirmed goes again. */
+  hear(frame: ServerFrame): void {
+    if (frame.type !== "error" || !isPassingFailure(frame.code)) return;
+    this.reported.clear();
+    this.pause.set(this.pauseMs, () => this.send());
+  }
+
+  /** The socket is gone. What was sent and not confirmed goes again on the next. */
   reset(): void {
     this.reported.clear();
     this.pause.clear();

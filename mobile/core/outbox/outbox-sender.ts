@@ -1,6 +1,6 @@
 import type { ServerFrame } from "@business-messaging/contract";
 import type { Link } from "@/core/connection/link";
-import { retryDelay, type Timings } from "@/core/connection/platform";
+import { isPassingFailure, retryDelay, type Timings } from "@/core/connection/platform";
 import { Timer } from "@/core/connection/timer";
 import { failureOf } from "@/services/api";
 import type { AppStore } from "@/store";
@@ -8,8 +8,6 @@ import { discardMessage, entryChanged, type OutboxEntry } from "@/store/outbox";
 import { commandAnswered } from "@/store/rows";
 
 type Answer = Extract<ServerFrame, { type: "message.ack" | "message.rejected" | "command.result" }>;
-
-const passingFailures = ["rate_limited", "server_error"];
 
 /** Sends the outbox one message at a time, each only after the last was answered, so that none can overtake another. */
 export class OutboxSender {
@@ -42,7 +40,7 @@ export class OutboxSender {
     const entry = this.inFlight;
     if (!isAnswer || frame.clientId !== entry?.clientId) return;
     this.inFlight = null;
-    if (frame.type === "message.rejected" && passingFailures.includes(frame.code)) {
+    if (frame.type === "message.rejected" && isPassingFailure(frame.code)) {
       const delayMs = Math.max(Number(frame.retryAfterMs ?? 0), retryDelay(this.failures++, this.timings));
       this.wait.set(delayMs, () => this.sendNext());
       this.store.dispatch(
