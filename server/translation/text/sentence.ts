@@ -1,5 +1,5 @@
 import { findFault, withoutPadding, type Fault } from "./checks";
-import { anyMarker, type Masked } from "./pieces";
+import { anyMarker, markers, type Masked } from "./pieces";
 import { hasLetters, wordsOf, writingOf } from "./scripts";
 import { disguiseSentence, type Disguise } from "./stand-ins";
 
@@ -101,8 +101,30 @@ async function translateByClause(sentence: Masked, hop: Hop): Promise<Masked | n
   };
 }
 
+/** An emoji that the model keeps dropping from the middle of a sentence says as much at its end. */
+async function translateWithEmojiLast({ text, pieces }: Masked, hop: Hop): Promise<Masked | null> {
+  const emoji = pieces.filter(({ kind }) => kind === "symbol");
+  if (emoji.length === 0) return null;
+  const rest = {
+    text: text.replace(new RegExp(` ?${markers.symbol}`, "g"), ""),
+    pieces: pieces.filter((piece) => !emoji.includes(piece)),
+  };
+  const result = await translateWhole(rest, hop);
+  const moved = ` ${markers.symbol}`.repeat(emoji.length);
+  return (
+    result && {
+      text: result.text.replace(/[.!?。！？]*$/, `${moved}$&`),
+      pieces: [...result.pieces, ...emoji],
+    }
+  );
+}
+
 /** Translates a tidied sentence, trying other ways until a result passes every check. Null if none does. */
 export async function translateSentence(sentence: Masked, hop: Hop): Promise<Masked | null> {
   if (!hasLetters(sentence.text)) return sentence;
-  return (await translateWhole(sentence, hop)) ?? translateByClause(sentence, hop);
+  return (
+    (await translateWhole(sentence, hop)) ??
+    (await translateByClause(sentence, hop)) ??
+    translateWithEmojiLast(sentence, hop)
+  );
 }

@@ -111,6 +111,10 @@ describe("another way is tried first", () => {
     expect(await translate("Habla con José Núñez ahora")).toBe("Talk to José Núñez ahora");
   });
 
+  test("an emoji that the model drops moves to the end", async () => {
+    expect(await pipeline(() => "I love it.").translate("Me 🔥 encanta")).toBe("I love it 🔥");
+  });
+
   test("a doubled word is undone, but a person may repeat themselves", async () => {
     expect(await pipeline(() => "Gloves, gloves.").translate("guantes")).toBe("gloves");
     expect(await pipeline().translate("no no no")).toBe("no no no");
