@@ -8,6 +8,7 @@ import { EmptyState, FixedScreen, QueryList, SearchBox, useColumnStyle } from "@
 import { navigate, useHeader, type ScreenProps } from "@/core/navigation";
 import { space } from "@/core/theme";
 import { useDebounced } from "@/hooks/useDebounced";
+import { useFrame } from "@/hooks/useFrame";
 import { useMessageSearchInfiniteQuery } from "@/services/chat-queries";
 import { selectChannel } from "@/store/channels";
 import { useAppSelector } from "@/store/hooks";
@@ -27,6 +28,12 @@ export function SearchScreen({ route }: ScreenProps<"Search">): ReactNode {
   const q = useDebounced(text.trim().slice(0, chatLimits.searchLength));
   const query = useMessageSearchInfiniteQuery(q ? { q, channelId } : skipToken);
   useHeader({ subtitle: channelName });
+
+  // Text that is edited or deleted must not linger among the hits.
+  useFrame("message.updated", ({ message }) => {
+    if (q && query.data?.pages.some(({ items }) => items.some(({ id }) => id === message.id)))
+      void query.refetch();
+  });
 
   return (
     <FixedScreen>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { shallowEqual } from "react-redux";
 import { Badge, Icon, Row, Text, Touchable } from "@/components/ui";
-import { useFormat } from "@/core/i18n";
+import { directionOf, useFormat } from "@/core/i18n";
 import { makeStyles, radius, space } from "@/core/theme";
 import { useMe } from "@/hooks/useMe";
 import { useWording } from "@/hooks/useWording";
@@ -39,7 +39,7 @@ function selectUnsent(state: RootState, { id, unreadCount }: Channel): Unsent {
 }
 
 /** The line under a channel's name: what the reader still has to send comes before what was last said. */
-function usePreview(channel: Channel): { text: string; isProblem?: boolean } {
+function usePreview(channel: Channel): { text: string; words?: string; isProblem?: boolean } {
   const { t } = useTranslation("chat");
   const wording = useWording();
   const myId = useMe().id;
@@ -50,7 +50,10 @@ function usePreview(channel: Channel): { text: string; isProblem?: boolean } {
   if (!lastMessage) return { text: t("conversation.empty") };
   const text = wording.excerpt(lastMessage);
   const namesSender = !lastMessage.deletedAt && (kind !== "dm" || lastMessage.senderId === myId);
-  return { text: namesSender ? t("list.preview", { name: wording.sender(lastMessage), text }) : text };
+  return {
+    text: namesSender ? t("list.preview", { name: wording.sender(lastMessage), text }) : text,
+    words: text,
+  };
 }
 
 export const ChannelRow = memo(function ChannelRow({ channel, isOpen, onOpen }: ChannelRowProps): ReactNode {
@@ -97,7 +100,7 @@ export const ChannelRow = memo(function ChannelRow({ channel, isOpen, onOpen }: 
           <Text
             color={preview.isProblem ? "danger" : isUnread ? "text" : "muted"}
             numberOfLines={1}
-            style={styles.fill}
+            style={[styles.fill, { writingDirection: directionOf(preview.words ?? preview.text) }]}
           >
             {preview.text}
           </Text>

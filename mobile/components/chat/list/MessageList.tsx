@@ -36,12 +36,13 @@ export function MessageList(props: MessageListProps): ReactNode {
   const { items, startId, firstUnreadId, highlightedId, followsEnd, onDistanceChange, onSeen } = props;
   const myId = useMe().id;
   const listRef = useRef<FlashListRef<ListEntry>>(null);
-  const end = useListEnd(listRef, { startsAtEnd: !startId, followsEnd, onDistanceChange });
+
   // FlashList first draws only from the starting row on. A second pass adds those above, which a list too short to scroll would never get.
   const [isLaidOut, setLaidOut] = useState(false);
   const keyExtractor = useCallback(({ item }: ListEntry) => keyOf(item, myId), [myId]);
   const entries = useMemo(() => entriesOf(items), [items]);
-  const startIndex = startId ? items.findIndex((item) => isMessage(item) && item.id === startId) : -1;
+  const [startIndex] = useState(() => items.findIndex((item) => isMessage(item) && item.id === startId));
+  const end = useListEnd(listRef, { startsAtEnd: startIndex < 0, followsEnd, onDistanceChange });
 
   const onSettled = useSettledCall(
     () => {
