@@ -143,6 +143,8 @@ export const historyQuerySchema = pageQuerySchema.shape({ around: idField });
 export interface MessagePage extends Page<Message> {
   /** Null when the page reaches the newest message. */
   newerCursor: string | null;
+  /** The base tag that the messages were read in. */
+  language: string;
 }
 
 /** PUT /channels/:id/cursor → ReadState */
@@ -222,6 +224,8 @@ export type ChannelCatchUp =
 /** Channels where nothing changed are left out. */
 export interface CatchUp {
   channels: ChannelCatchUp[];
+  /** The base tag that the messages were read in. */
+  language: string;
 }
 
 export interface ReachCounts {

@@ -3,7 +3,7 @@ import type { Caller } from "../http/route";
 import { groupBy } from "../platform/collections";
 import { listChanges } from "./change-log";
 import type { ChatContext } from "./context";
-import { givenRows } from "./given-rows";
+import { givenRows } from "../db/given-rows";
 import { newestWindow, readPage } from "./history";
 import { loadMessages } from "./message-rows";
 import { presentTo } from "./present";
@@ -21,7 +21,10 @@ export async function catchUp(
     .filter((channelId) => !open.has(channelId))
     .map((channelId) => ({ channelId, outcome: "gone" }));
 
-  const asked = [...open.values()].map(({ access }) => ({ ...access, version: versions.get(access.channelId)! }));
+  const asked = [...open.values()].map(({ access }) => ({
+    ...access,
+    version: versions.get(access.channelId)!,
+  }));
   const given = givenRows(context.engine, asked, { ...accessColumns, version: "bigint" });
   const listed = new Map<string, number>();
   for (const changes of await listChanges(context.db, given, chatLimits.catchUpChanges + 1, visibleToGiven)) {
@@ -29,7 +32,12 @@ export async function catchUp(
     if (changes.versions.size <= chatLimits.catchUpChanges) {
       for (const [id, version] of changes.versions) listed.set(id, version);
     } else {
-      const page = await readPage(context, reader, open.get(channelId)!.access, newestWindow(fieldLimits.defaultPageSize));
+      const page = await readPage(
+        context,
+        reader,
+        open.get(channelId)!.access,
+        newestWindow(fieldLimits.defaultPageSize),
+      );
       channels.push({ channelId, outcome: "reset", messages: page.items, nextCursor: page.nextCursor });
     }
   }
@@ -38,7 +46,10 @@ export async function catchUp(
   const rows = [...(await loadMessages(context.db, listed.keys())).values()]
     .map((row) => ({ ...row, changedAt: listed.get(row.id)! }))
     .sort((a, b) => b.createdAt - a.createdAt);
-  for (const [channelId, messages] of groupBy(await presentTo(context, reader, rows), (message) => message.channelId))
+  for (const [channelId, messages] of groupBy(
+    await presentTo(context, reader, rows),
+    (message) => message.channelId,
+  ))
     channels.push({ channelId, outcome: "changes", messages });
-  return { channels };
+  return { channels, language: reader.user.readsLanguage };
 }

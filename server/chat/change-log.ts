@@ -1,5 +1,6 @@
 import { sql, type Expression } from "kysely";
 import type { Queries } from "../db/tables";
+import { orderedLimit } from "./ordered-limit";
 
 export interface Changes {
   channelId: string;
@@ -25,9 +26,14 @@ export async function listChanges(
     select string_agg(id || ' ' || stamp, ',') from (
       select messages.id, ${sql.ref(column)} as stamp from messages
       where messages."channelId" = given."channelId" and ${sql.ref(column)} > given.version and ${condition}
-      order by ${sql.ref(column)} limit ${limit}
+      order by ${sql.ref(column)} limit ${orderedLimit(limit)}
     ) as listed)`;
-  const { rows } = await sql<{ channelId: string; clock: number | null; posted: string | null; changed: string | null }>`
+  const { rows } = await sql<{
+    channelId: string;
+    clock: number | null;
+    posted: string | null;
+    changed: string | null;
+  }>`
     select "channelId", (select clock from conversations where conversations.id = given."channelId") as clock,
       ${listBy("messages.createdAt")} as posted, ${listBy("messages.changedAt")} as changed
     from ${given.expression} as given`.execute(db);

@@ -10,7 +10,7 @@ import { checkBody, mentionsIn, undeterminedLanguage } from "./compose";
 import type { ChatContext } from "./context";
 import { channelConversation, takeTimes, type Conversation } from "./conversations";
 import type { MessageChange } from "./events";
-import { givenRows } from "./given-rows";
+import { givenRows } from "../db/given-rows";
 import {
   detailsOf,
   loadAudiences,

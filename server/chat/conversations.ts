@@ -8,7 +8,7 @@ import { chunked, groupBy } from "../platform/collections";
 import { newId } from "../platform/ids";
 import type { Roster } from "../roster/roster";
 import type { ChatContext } from "./context";
-import { everyRow, givenRows, inLockOrder } from "./given-rows";
+import { everyRow, givenRows, inLockOrder } from "../db/given-rows";
 
 export type Conversation = Omit<ConversationRow, "clock">;
 

@@ -7,7 +7,7 @@ import type { Identity } from "./chat";
 import type { Composed } from "./compose";
 import type { ChatContext } from "./context";
 import { findConversations } from "./conversations";
-import { everyRow, givenRows, inLockOrder } from "./given-rows";
+import { everyRow, givenRows, inLockOrder } from "../db/given-rows";
 import { accessColumns, accessOf, visibleToGiven, type Access } from "./visibility";
 
 interface Place {

@@ -6,6 +6,7 @@ import { pageOf, readCursor } from "../platform/paging";
 import { Refusal } from "../platform/refusal";
 import type { ChatContext } from "./context";
 import { requireVisible } from "./message-rows";
+import { orderedLimit } from "./ordered-limit";
 import { presentTo } from "./present";
 import { openConversation, visibleTo, type Access } from "./visibility";
 
@@ -17,11 +18,25 @@ interface Window {
 }
 
 /** One statement, so that a page is one moment's truth and its highest version is safe to catch up from. */
-async function loadWindow(db: Queries, access: Access, { time, older, newer }: Window): Promise<MessageRow[]> {
-  const visible = db.selectFrom("messages").selectAll().where("channelId", "=", access.channelId).where(visibleTo(access));
-  const before = visible.where("createdAt", "<", time).orderBy("createdAt", "desc").limit(older + 1);
+async function loadWindow(
+  db: Queries,
+  access: Access,
+  { time, older, newer }: Window,
+): Promise<MessageRow[]> {
+  const visible = db
+    .selectFrom("messages")
+    .selectAll()
+    .where("channelId", "=", access.channelId)
+    .where(visibleTo(access));
+  const before = visible
+    .where("createdAt", "<", time)
+    .orderBy("createdAt", "desc")
+    .limit(orderedLimit(older + 1));
   if (time === Number.MAX_SAFE_INTEGER) return before.execute();
-  const after = visible.where("createdAt", ">=", time).orderBy("createdAt").limit(newer + 1);
+  const after = visible
+    .where("createdAt", ">=", time)
+    .orderBy("createdAt")
+    .limit(orderedLimit(newer + 1));
   const rows = await db
     .selectFrom(before.as("older"))
     .selectAll()
@@ -30,15 +45,32 @@ async function loadWindow(db: Queries, access: Access, { time, older, newer }: W
   return rows.sort((a, b) => b.createdAt - a.createdAt);
 }
 
-export async function readPage(context: ChatContext, reader: Caller, access: Access, window: Window): Promise<MessagePage> {
+export async function readPage(
+  context: ChatContext,
+  reader: Caller,
+  access: Access,
+  window: Window,
+): Promise<MessagePage> {
   const rows = await loadWindow(context.db, access, window);
   const newerCount = rows.filter(({ createdAt }) => createdAt >= window.time).length;
   const first = Math.max(newerCount - window.newer, 0);
-  const { items, nextCursor } = pageOf(rows.slice(first), newerCount - first + window.older, ({ createdAt }) => ["older", createdAt]);
+  const { items, nextCursor } = pageOf(
+    rows.slice(first),
+    newerCount - first + window.older,
+    ({ createdAt }) => ["older", createdAt],
+  );
   // Turned round, the same rows give the cursor that leads the other way.
   const upward = rows.slice(0, first + items.length).reverse();
-  const { nextCursor: newerCursor } = pageOf(upward, items.length, ({ createdAt }) => ["newer", createdAt + 1]);
-  return { items: await presentTo(context, reader, items), nextCursor, newerCursor };
+  const { nextCursor: newerCursor } = pageOf(upward, items.length, ({ createdAt }) => [
+    "newer",
+    createdAt + 1,
+  ]);
+  return {
+    items: await presentTo(context, reader, items),
+    nextCursor,
+    newerCursor,
+    language: reader.user.readsLanguage,
+  };
 }
 
 export function newestWindow(limit: number): Window {

@@ -11,7 +11,7 @@ import type { ChatContext } from "./context";
 import { findConversations, takeTimes, type Conversation } from "./conversations";
 import { moveSendersCursors } from "./cursors";
 import { contentsAtHand } from "./events";
-import { everyRow, givenRows } from "./given-rows";
+import { everyRow, givenRows } from "../db/given-rows";
 import { loadAudiences, loadMessages, sourceTextOf, storeDetails } from "./message-rows";
 import { noticesOf } from "./notices";
 import { byLanguage } from "./visibility";

@@ -2,7 +2,8 @@ import { chatLimits, type ReadState } from "@business-messaging/contract";
 import { sql } from "kysely";
 import { toIso } from "../platform/clock";
 import type { ChatContext } from "./context";
-import { givenRows } from "./given-rows";
+import { givenRows } from "../db/given-rows";
+import { orderedLimit } from "./ordered-limit";
 import { accessColumns, visibleToGiven, type Access } from "./visibility";
 
 /** The spec's unread rule for each reader, in order, from one statement. */
@@ -21,7 +22,7 @@ export async function loadReadStates(
         select 1 from ${visible}
           and messages."createdAt" > coalesce(${lastReadAt}, 0)
           and coalesce(messages."senderId", '') <> given."userId" and messages."deletedAt" is null
-        order by messages."createdAt" desc limit ${sql.lit(chatLimits.unreadCount)}
+        order by messages."createdAt" desc limit ${orderedLimit(chatLimits.unreadCount)}
       ) as unread) as "unreadCount",
       (select messages."createdAt" || ' ' || messages.id from ${visible}
         order by messages."createdAt" desc limit 1) as newest

@@ -91,7 +91,9 @@ export const chat: SchemaChange = async (db, engine) => {
   if (engine === "sqlite") {
     await searchProgress.addColumn("number", "integer", primaryKey).execute();
     await sql`create virtual table "messageSearch"
-      using fts5(terms, content = '', contentless_delete = 1, detail = none, tokenize = ascii)`.execute(db);
+      using fts5(terms, content = '', contentless_delete = 1, detail = none, prefix = '3 4 5', tokenize = ascii)`.execute(
+      db,
+    );
   } else {
     await searchProgress.execute();
     await schema
@@ -101,6 +103,11 @@ export const chat: SchemaChange = async (db, engine) => {
       .addColumn("terms", sql`tsvector`, required)
       .addPrimaryKeyConstraint("messageSearch_key", ["createdAt", "channelId"])
       .execute();
-    await schema.createIndex("messageSearch_terms").on("messageSearch").using("gin").column("terms").execute();
+    await schema
+      .createIndex("messageSearch_terms")
+      .on("messageSearch")
+      .using("gin")
+      .column("terms")
+      .execute();
   }
 };

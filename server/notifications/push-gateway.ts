@@ -5,7 +5,7 @@ import {
   type NotificationKind,
 } from "@business-messaging/contract";
 import { sql } from "kysely";
-import { givenRows } from "../chat/given-rows";
+import { givenRows } from "../db/given-rows";
 import type { Core } from "../core";
 import type { NotificationRow } from "../db/tables/notifications";
 import type { Transaction } from "../db/transaction";

@@ -25,6 +25,7 @@ describe("a targeted message", () => {
       expect([await bodies(user), await notices(user)]).toEqual([[], []]);
       expect(await user.post("/catch-up", { channels: [{ channelId, version: 0 }] })).toEqual({
         channels: [],
+        language: "en",
       });
       expect(await refusal(user, "GET", `/messages/${id}`)).toBe("404 not_found");
       expect(await refusal(user, "PUT", `/channels/${channelId}/cursor`, { messageId: id })).toBe(

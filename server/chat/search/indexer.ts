@@ -6,7 +6,7 @@ import { byId, chunked } from "../../platform/collections";
 import { repeat, type RepeatingJob } from "../../platform/repeat";
 import { listChanges } from "../change-log";
 import type { ChatContext } from "../context";
-import { everyRow, givenRows, inLockOrder } from "../given-rows";
+import { everyRow, givenRows, inLockOrder } from "../../db/given-rows";
 import { loadMessages } from "../message-rows";
 import { scopesOfConversation, wordsToIndex } from "./terms";
 import { textIndexes, type IndexEntry } from "./text-index";

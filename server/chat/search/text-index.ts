@@ -1,6 +1,6 @@
 import { sql, type Expression } from "kysely";
 import type { Engine, Queries } from "../../db/tables";
-import { everyRow, givenRows } from "../given-rows";
+import { everyRow, givenRows } from "../../db/given-rows";
 import type { SearchTerms } from "./terms";
 
 /** A message is known to the index by its place, which also orders the results. */
@@ -74,7 +74,7 @@ const sqliteIndex: TextIndex = {
 };
 
 /** So many of the newest entries are read in order before the inverted index is asked. */
-const newestEntries = 20_000;
+const newestEntries = 10_000;
 
 const postgresIndex: TextIndex = {
   async write(db, entries) {
@@ -92,7 +92,11 @@ const postgresIndex: TextIndex = {
       ...(prefix ? [`${quoted(prefix)}:*`] : []),
       `(${scopes.map(quoted).join(" | ")})`,
     ];
-    const matches = sql`terms @@ ${match.join(" & ")}::tsquery`;
+    // As separate conditions, each lets GIN skip ahead in the others. As one query, it would weigh every entry of each.
+    const matches = sql.join(
+      match.map((part) => sql`terms @@ ${part}::tsquery`),
+      sql` and `,
+    );
     const isOlder = before
       ? sql`("createdAt", "channelId") < (${before.createdAt}, ${before.channelId})`
       : everyRow;

@@ -1,5 +1,5 @@
 import { sql, type AliasedRawBuilder } from "kysely";
-import type { Engine } from "../db/tables";
+import type { Engine } from "./tables";
 
 type ColumnTypes<Row> = { [Name in keyof Row]?: NonNullable<Row[Name]> extends number ? "bigint" : "text" };
 
@@ -18,7 +18,9 @@ export function givenRows<Row extends object, const Types extends ColumnTypes<Ro
   // The limit tells PostgreSQL's planner how few rows there are.
   const source =
     engine === "sqlite" ? sql`jsonb_each(${json})` : sql`jsonb_array_elements(${json}) limit ${rows.length}`;
-  return sql<Pick<Row, keyof Types & keyof Row>>`(select ${sql.raw(columns.join(", "))} from ${source})`.as("given");
+  return sql<Pick<Row, keyof Types & keyof Row>>`(select ${sql.raw(columns.join(", "))} from ${source})`.as(
+    "given",
+  );
 }
 
 export const everyRow = sql<boolean>`true`;
