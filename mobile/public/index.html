@@ -21,6 +21,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout. With none, its lists lose their place and draw every row. */
+      #root [aria-hidden="true"][style*="display: none"]:has([role="main"]) {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
