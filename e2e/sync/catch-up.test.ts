@@ -1,6 +1,6 @@
 import { createCompany, eventually, TestServer, type Company } from "../../server/__tests__/support";
 import { nextTurn, useDevices } from "./device";
-import { expectFreshState } from "./fresh-state";
+import { expectFreshState, wholeHistory } from "./fresh-state";
 
 let server: TestServer;
 let company: Company;
@@ -258,6 +258,21 @@ test("a change of language that is undone after a drop leaves nothing in the oth
   await company.tom.patch("/me", { language: "en" });
   device.holdAnswer = () => {};
   device.setNetwork(true);
+  await eventually(() => expectFreshState(device, company.tom));
+});
+
+test("a page read during a change of language that the app never saw is read again", async () => {
+  await sendNumbered(1);
+  const device = await deviceOf(company.tom);
+  await eventually(() => expect(device.select("selectHistory", channelId).loaded).toBe(true));
+  device.passIncoming = () => false;
+  await company.tom.patch("/me", { language: "fr" });
+  await eventually(async () =>
+    expect((await wholeHistory(company.tom, channelId))[0].translationState).toBe("done"),
+  );
+  device.holdAnswer = (url) => url.endsWith("/messages") && company.tom.patch("/me", { language: "en" });
+  await device.run("loadLatest", channelId);
+  device.holdAnswer = () => {};
   await eventually(() => expectFreshState(device, company.tom));
 });
 

@@ -2,6 +2,7 @@ import { baseLanguage, type ServerFrame } from "@business-messaging/contract";
 import { addListener } from "@reduxjs/toolkit";
 import { ApiError, apiSettings } from "@/services/api";
 import type { AppThunk, RootState } from ".";
+import { syncRequested } from "./connection";
 import { frameReceived, type Fetched } from "./events";
 
 export const selectReaderLanguage = (state: RootState): string =>
@@ -37,5 +38,17 @@ export function fetchInStep<Answer>(request: () => Promise<Answer>): AppThunk<Pr
         stopListening();
       }
     }
+  };
+}
+
+/** For messages, which are kept: the server says what language it read them in, and may know of a change before the app. */
+export function fetchMessagesInStep<Answer extends { language: string }>(
+  request: () => Promise<Answer>,
+): AppThunk<Promise<Fetched<Answer>>> {
+  return async (dispatch) => {
+    const fetched = await dispatch(fetchInStep(request));
+    const { language } = fetched.answer;
+    if (language !== fetched.language) dispatch(syncRequested());
+    return { ...fetched, language };
   };
 }

@@ -3,7 +3,7 @@ import { failureOf } from "@/services/api";
 import { fetchMessages } from "@/services/chat";
 import type { AppThunk } from ".";
 import { channelLost, pageFetched, type PagePlace } from "./events";
-import { fetchInStep, selectReaderLanguage } from "./fetch-in-step";
+import { fetchMessagesInStep, selectReaderLanguage } from "./fetch-in-step";
 import {
   conversationClosed,
   conversationOpened,
@@ -26,7 +26,7 @@ function loadPage(
   return async (dispatch) => {
     dispatch(pageRequested({ channelId, place }));
     try {
-      const fetched = await dispatch(fetchInStep(() => fetchMessages(channelId, params)));
+      const fetched = await dispatch(fetchMessagesInStep(() => fetchMessages(channelId, params)));
       dispatch(pageFetched({ ...fetched, channelId, place, edgeId }));
     } catch (error) {
       const failure = failureOf(error);

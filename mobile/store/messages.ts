@@ -137,7 +137,12 @@ export const messagesSlice = createSlice({
           const conversation = state.conversations[changes.channelId];
           if (!conversation || changes.outcome === "gone") continue;
           if (changes.outcome === "reset") {
-            const page = { items: changes.messages, nextCursor: changes.nextCursor, newerCursor: null };
+            const page = {
+              items: changes.messages,
+              nextCursor: changes.nextCursor,
+              newerCursor: null,
+              language,
+            };
             startOver(state, changes.channelId, page, language);
           } else {
             noteLanguage(conversation, language);

@@ -8,7 +8,7 @@ import type { AppThunk } from ".";
 import { channelsFetched, selectChannels } from "./channels";
 import { directoryLoaded } from "./directory";
 import { changesFetched, channelLost } from "./events";
-import { fetchInStep, inSession, selectReaderLanguage } from "./fetch-in-step";
+import { fetchInStep, fetchMessagesInStep, inSession, selectReaderLanguage } from "./fetch-in-step";
 import { loadLatest } from "./history";
 import { keepIfSame } from "./message-window";
 import { heldLimits, selectHistory } from "./messages";
@@ -41,15 +41,15 @@ const loadChannels: Step = async (dispatch, getState) => {
 };
 
 const loadChanges: Step = async (dispatch, getState) => {
-  const fetched = await dispatch(
-    fetchInStep(async () => {
-      const held = Object.entries(getState().messages.conversations);
-      const asked = held.map(([channelId, { version }]) => ({ channelId, version }));
-      return asked.length > 0 ? (await fetchCatchUp(asked)).channels : [];
-    }),
-  );
-  dispatch(changesFetched(fetched));
-  for (const { outcome, channelId } of fetched.answer)
+  const heldVersions = (): { channelId: string; version: number }[] =>
+    Object.entries(getState().messages.conversations).map(([channelId, { version }]) => ({
+      channelId,
+      version,
+    }));
+  if (heldVersions().length === 0) return;
+  const { answer, ...fetched } = await dispatch(fetchMessagesInStep(() => fetchCatchUp(heldVersions())));
+  dispatch(changesFetched({ ...fetched, answer: answer.channels }));
+  for (const { outcome, channelId } of answer.channels)
     if (outcome === "gone") dispatch(channelLost(channelId));
 };
 
