@@ -61,6 +61,10 @@ test("a conversation opens at the first unread message, and counts as read only 
     )
     .toBe(true);
   await screenshot(page, "unread-line");
+  await button(page, "Search this conversation").click();
+  await expect(page.getByText("Search in any language")).toBeVisible();
+  await button(page, "Back").click();
+  await expect(bubble(page, "Shelf 21 is"), "the place outlasts a screen on top").toBeInViewport();
   await button(page, /^Jump to latest/).click();
   await expect(bubble(page, "Shelf 90 is")).toBeInViewport();
   await expect.poll(unread).toBe(0);
