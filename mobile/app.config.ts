@@ -1,6 +1,15 @@
 import type { ExpoConfig } from "expo/config";
+import prompts from "./locales/permission-prompts.json";
 
 const brandBlue = "#2563eb";
+
+// iOS shows these in the phone's language, whatever the member's is. Android words its own prompts.
+const locales = Object.fromEntries(
+  Object.entries(prompts).map(([language, { camera, photos }]) => [
+    language === "zh" ? "zh-Hans" : language,
+    { ios: { NSCameraUsageDescription: camera, NSPhotoLibraryUsageDescription: photos } },
+  ]),
+);
 
 const config: ExpoConfig = {
   name: "Business Messaging",
@@ -9,6 +18,7 @@ const config: ExpoConfig = {
   scheme: "businessmessaging",
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
+  locales,
   // The server serves the web build under this path.
   experiments: { baseUrl: "/app" },
   web: { output: "single", favicon: "./assets/favicon.png" },
@@ -16,7 +26,10 @@ const config: ExpoConfig = {
     bundleIdentifier: "com.example.businessmessaging",
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
+    },
   },
   // Android refuses plain HTTP in release builds unless told otherwise.
   android: {
@@ -33,8 +46,8 @@ const config: ExpoConfig = {
     [
       "expo-image-picker",
       {
-        cameraPermission: "The camera is used only when you take a photo to attach.",
-        photosPermission: "Your photos are used only when you choose one to attach.",
+        cameraPermission: prompts.en.camera,
+        photosPermission: prompts.en.photos,
         microphonePermission: false,
       },
     ],

@@ -1,4 +1,5 @@
-import { errorMessages, interfaceLanguages } from "@business-messaging/contract";
+import { baseLanguage, errorMessages, interfaceLanguages } from "@business-messaging/contract";
+import appConfig from "@/app.config";
 import { readCatalogues } from "@/testing/catalogues";
 
 const pluralKey = /^(.*)_(zero|one|two|few|many|other)$/;
@@ -43,14 +44,31 @@ function faultsIn(language: string, catalogues: object, source: object): string[
 }
 
 const english = { ...readCatalogues("en"), errors: errorMessages };
-const translated = interfaceLanguages.filter((language) => Object.keys(readCatalogues(language)).length > 0);
 
-test.each(translated)(
+test.each(interfaceLanguages)(
   "the %s catalogues have every key, plural form and placeholder, and no more",
   (language) => {
     expect(faultsIn(language, language === "en" ? english : readCatalogues(language), english)).toEqual([]);
   },
 );
+
+test("iOS asks for the camera and photos in every interface language", () => {
+  const locales = Object.entries<any>(appConfig.locales!);
+  expect(locales.map(([tag]) => baseLanguage(tag)).sort()).toEqual([...interfaceLanguages].sort());
+  const prompts = locales.flatMap(([, { ios }]) => [
+    ios.NSCameraUsageDescription,
+    ios.NSPhotoLibraryUsageDescription,
+  ]);
+  expect(new Set(prompts).size).toBe(prompts.length);
+  // Expo writes them into InfoPlist.strings without escaping.
+  for (const prompt of prompts) expect(prompt).toMatch(/^[^"\\]+$/);
+});
+
+test("the check finds a missing namespace, and a missing language", () => {
+  const source = { auth: { signIn: "Sign in" }, chat: { send: "Send" } };
+  expect(faultsIn("de", { auth: { signIn: "Anmelden" } }, source)).toEqual(["missing chat.send"]);
+  expect(faultsIn("de", {}, source)).toEqual(["missing auth.signIn", "missing chat.send"]);
+});
 
 test("the check finds each kind of fault", () => {
   const source = { hello: "Hello {{name}}", bye: "Bye", day_one: "A day", day_other: "{{count}} days" };
