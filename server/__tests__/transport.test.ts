@@ -1,47 +1,67 @@
 import { execFileSync } from "node:child_process";
 import { once } from "node:events";
-import { readFileSync } from "node:fs";
-import { get } from "node:https";
+import { readFileSync, writeFileSync } from "node:fs";
+import { createServer, get } from "node:https";
+import type { AddressInfo } from "node:net";
 import { findProgram } from "../../scripts/support/programs";
+import { followRenewals, readCertificate } from "../http/transport";
 import { createCompany, createOrganization, createStorage, TestServer } from "./support";
 
 let server: TestServer;
 afterEach(() => server.close());
 
-(findProgram("openssl") ? test : test.skip)(
-  "HTTPS and WSS work with a certificate, and plain HTTP does not",
-  async () => {
-    server = await TestServer.start();
-    const { tom, channel } = await createCompany(server);
-    await server.stop();
-    const [cert, key] = ["cert.pem", "key.pem"].map((name) => `${server.storage.env.DATA_DIR}/${name}`);
-    const subject = "-subj /CN=test -addext subjectAltName=IP:127.0.0.1";
-    execFileSync(
-      "openssl",
-      [...`req -x509 -newkey rsa:2048 -nodes ${subject}`.split(" "), "-out", cert, "-keyout", key],
-      { stdio: "ignore" },
-    );
-    server = await TestServer.start({
-      storage: server.storage,
-      env: { TLS_CERT_FILE: cert, TLS_KEY_FILE: key },
-    });
-    const ca = readFileSync(cert);
+function writeCertificate() {
+  const [certFile, keyFile] = ["cert.pem", "key.pem"].map((name) => `${server.storage.env.DATA_DIR}/${name}`);
+  const request = "req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1";
+  execFileSync("openssl", [...request.split(" "), "-out", certFile, "-keyout", keyFile], { stdio: "ignore" });
+  return { certFile, keyFile };
+}
 
-    const [response] = await once(get(`${server.url}/app/`, { ca, agent: false }), "response");
-    response.resume();
-    expect(response.statusCode).toBe(200);
-    expect(response.headers).toMatchObject({
-      "strict-transport-security": expect.stringContaining("max-age"),
-      "content-security-policy": expect.stringContaining("default-src 'self'"),
-      "x-content-type-options": "nosniff",
-      "referrer-policy": "no-referrer",
-    });
-    const socket = await tom.on(server).connect({ ca });
-    expect(socket.ws.url).toMatch(/^wss:/);
-    expect(await socket.send(channel.id, "Hello")).toMatchObject({ type: "message.ack" });
-    await expect(fetch(`${server.url.replace("https", "http")}/health`)).rejects.toThrow();
-  },
-);
+const withOpenssl = findProgram("openssl") ? test : test.skip;
+
+withOpenssl("HTTPS and WSS work with a certificate, and plain HTTP does not", async () => {
+  server = await TestServer.start();
+  const { tom, channel } = await createCompany(server);
+  await server.stop();
+  const { certFile: cert, keyFile: key } = writeCertificate();
+  server = await TestServer.start({
+    storage: server.storage,
+    env: { TLS_CERT_FILE: cert, TLS_KEY_FILE: key },
+  });
+  const ca = readFileSync(cert);
+
+  const [response] = await once(get(`${server.url}/app/`, { ca, agent: false }), "response");
+  response.resume();
+  expect(response.statusCode).toBe(200);
+  expect(response.headers).toMatchObject({
+    "strict-transport-security": expect.stringContaining("max-age"),
+    "content-security-policy": expect.stringContaining("default-src 'self'"),
+    "x-content-type-options": "nosniff",
+    "referrer-policy": "no-referrer",
+  });
+  const socket = await tom.on(server).connect({ ca });
+  expect(socket.ws.url).toMatch(/^wss:/);
+  expect(await socket.send(channel.id, "Hello")).toMatchObject({ type: "message.ack" });
+  await expect(fetch(`${server.url.replace("https", "http")}/health`)).rejects.toThrow();
+});
+
+withOpenssl("a renewed certificate is taken up without a restart, and a broken one is not", async () => {
+  server = await TestServer.start();
+  const tls = writeCertificate();
+  const https = createServer(readCertificate(tls), (_request, response) => response.end());
+  await once(https.listen(0, "127.0.0.1"), "listening");
+  const { core } = server.app;
+  const lookForRenewal = () => followRenewals({ ...core, config: { ...core.config, tls } }, https)!.stop();
+
+  const ca = readFileSync(writeCertificate().certFile);
+  await lookForRenewal();
+  writeFileSync(tls.keyFile, "half written");
+  await lookForRenewal();
+
+  const url = `https://127.0.0.1:${(https.address() as AddressInfo).port}`;
+  const [response] = await once(get(url, { ca, agent: false }), "response").finally(() => https.close());
+  expect(response.resume().statusCode).toBe(200);
+});
 
 test.each([
   ["believed from a named proxy", "127.0.0.1", 200],

@@ -10,14 +10,16 @@ import type { Core } from "../core";
 import { Refusal } from "../platform/refusal";
 import { megabyte, mountRoutes, type Authenticate } from "./mount";
 import type { Route } from "./route";
-import { readCertificate } from "./transport";
+import { followRenewals, readCertificate } from "./transport";
 import { serveWebApp } from "./web-app";
 
 export async function createHttpServer(
-  { config, log }: Core,
+  core: Core,
   routes: Route[],
   authenticate: Authenticate,
 ): Promise<FastifyInstance> {
+  const { config, log } = core;
+
   function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
     let refusal: Refusal;
     if (error instanceof Refusal) refusal = error;
@@ -65,12 +67,17 @@ export async function createHttpServer(
   const parseJson = http.getDefaultJsonParser("error", "error");
   http.removeContentTypeParser(["text/plain", "application/json"]);
   // Many clients name JSON on every call, with or without a body.
-  http.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, body, done) =>
-    body === "" ? done(null, undefined) : parseJson(request, body, done),
-  );
+  http.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, body, done) => {
+    if (body === "") done(null, undefined);
+    // A route's larger limit is for its file.
+    else if (body.length > megabyte) done(new Refusal("request_too_large", { megabytes: 1 }));
+    else void parseJson(request, body, done);
+  });
   http.addContentTypeParser("*", { parseAs: "buffer" }, (_request, body, done) => done(null, body));
 
   mountRoutes(http, config, routes, authenticate);
   await serveWebApp(http, config.webDir);
+  const renewals = followRenewals(core, http.server);
+  http.addHook("onClose", async () => renewals?.stop());
   return http;
 }

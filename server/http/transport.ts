@@ -1,7 +1,11 @@
 import { readFileSync } from "node:fs";
-import { createSecureContext } from "node:tls";
+import type { Server } from "node:net";
+import { createSecureContext, type Server as TlsServer } from "node:tls";
 import type { Config } from "../config";
+import type { Core } from "../core";
+import { hour } from "../platform/clock";
 import { OperatorError } from "../platform/operator-error";
+import { repeat, type RepeatingJob } from "../platform/repeat";
 
 const loopback = /^(localhost|::1|127(\.\d{1,3}){3})$/i;
 
@@ -30,4 +34,14 @@ export function readCertificate({ certFile, keyFile }: NonNullable<Config["tls"]
       `TLS_CERT_FILE and TLS_KEY_FILE must be a certificate and its key, in PEM: ${(error as Error).message}`,
     );
   }
+}
+
+/** Takes up a renewed certificate without a restart. While the files are unusable, the one in use stays. */
+export function followRenewals({ config: { tls }, log }: Core, server: Server): RepeatingJob | null {
+  return (
+    tls &&
+    repeat(log, "certificate renewal", hour, async () =>
+      (server as TlsServer).setSecureContext(readCertificate(tls)),
+    )
+  );
 }

@@ -16,10 +16,16 @@ sharp.unblock({
   ],
 });
 
+/** A progressive picture or a GIF cannot be shrunk as it is read. It takes about 4 MB a megapixel, however small the file. */
+const megapixelsHeldWhole = 51;
+
 /** An upright JPEG within `longestSide`, with no metadata, so no location. Slow: call it before the transaction. */
 export async function prepareImage(upload: Buffer, longestSide: number): Promise<Buffer> {
+  let megapixels: number = imageLimits.megapixels;
   try {
-    return await sharp(upload, { limitInputPixels: imageLimits.megapixels * 1e6, failOn: "error" })
+    const { format, isProgressive } = await sharp(upload, { limitInputPixels: false }).metadata();
+    if (isProgressive || format === "gif") megapixels = megapixelsHeldWhole;
+    return await sharp(upload, { limitInputPixels: megapixels * 1e6, failOn: "error" })
       .autoOrient()
       .resize(longestSide, longestSide, { fit: "inside", withoutEnlargement: true })
       .flatten({ background: "white" })
@@ -27,7 +33,7 @@ export async function prepareImage(upload: Buffer, longestSide: number): Promise
       .toBuffer();
   } catch (error) {
     throw /pixel limit/.test(String(error))
-      ? new Refusal("image_too_large", { megapixels: imageLimits.megapixels })
+      ? new Refusal("image_too_large", { megapixels })
       : new Refusal("not_an_image");
   }
 }
