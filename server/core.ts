@@ -29,7 +29,7 @@ export interface CoreOptions {
 
 export async function openCore(config: Config, options: CoreOptions = {}): Promise<Core> {
   const { clock = systemClock, log = createLog(config.logLevel), onQuery } = options;
-  const { db, engine } = await openDatabase(config, log, onQuery);
+  const { db, engine } = await openDatabase(config, log, { onQuery });
   const bus = new Bus(log);
   const relay = config.databaseUrl ? await openRelay(config.databaseUrl, bus, log) : null;
   return {

@@ -1,4 +1,9 @@
 import { readFileSync, statSync, writeFileSync } from "node:fs";
+import { loadConfig } from "../config";
+import { openDatabase } from "../db/database";
+import { formatOf } from "../db/migrate";
+import { backUp, restore } from "../ops/backup";
+import { createLog } from "../platform/log";
 import {
   createStorage,
   eventually,
@@ -70,6 +75,26 @@ test("nothing is overwritten, and a cut or foreign file is refused", async () =>
       stderr: expect.stringContaining("not a whole backup"),
     });
   }
+});
+
+test("a backup of a database that was never served is refused", async () => {
+  const { env } = await emptyStorage();
+  expect(runCli(["backup", `${env.DATA_DIR}/nothing`], env)).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(/Check (DATA_DIR|DATABASE_URL)/),
+  });
+});
+
+test("a backup leaves an older database in its format", async () => {
+  const config = loadConfig((await emptyStorage()).env);
+  const { db } = await openDatabase(config, createLog("silent"), { format: 3 });
+  try {
+    await backUp(config, `${config.dataDir}/older`);
+    expect(await formatOf(db)).toBe(3);
+  } finally {
+    await db.destroy();
+  }
+  await restore(loadConfig((await emptyStorage()).env), `${config.dataDir}/older`);
 });
 
 if (postgresUrl) {

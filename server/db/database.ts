@@ -29,7 +29,10 @@ function postgresDialect(url: string, log: Logger): Dialect {
     connectionString: url,
     max: 10,
     connectionTimeoutMillis: 10_000,
+    // Otherwise a node or a database that vanishes without a word is waited for, with its locks, for hours.
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    idle_in_transaction_session_timeout: 60_000,
   });
   // An unheard error on a connection, idle or in use, would end the process. Its queries fail by themselves.
   pool.on("connect", (client) => client.on("error", () => {}));
@@ -37,11 +40,18 @@ function postgresDialect(url: string, log: Logger): Dialect {
   return new PostgresDialect({ pool });
 }
 
-/** Opens the database and brings it up to this release's format. `onQuery` hears each statement. */
+export interface OpenOptions {
+  /** The format to bring it up to, where not this release's. With 0 it is left as it is. */
+  format?: number;
+  /** Hears each statement. */
+  onQuery?: (sql: string) => void;
+}
+
+/** Opens the database and brings it up to this release's format. */
 export async function openDatabase(
   { dataDir, databaseUrl }: DatabaseLocation,
   log: Logger,
-  onQuery?: (sql: string) => void,
+  { format, onQuery }: OpenOptions = {},
 ): Promise<Database> {
   try {
     if (!databaseUrl) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
@@ -50,7 +60,7 @@ export async function openDatabase(
       log: onQuery && (({ query }) => onQuery(query.sql)),
     });
     const database: Database = { db, engine: databaseUrl ? "postgres" : "sqlite" };
-    await migrate(database).catch(async (error: unknown) => {
+    await migrate(database, format).catch(async (error: unknown) => {
       await db.destroy();
       throw error;
     });

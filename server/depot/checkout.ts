@@ -21,7 +21,8 @@ async function takeStock(
     .where("orgId", "=", orgId)
     .returning(["stock", "priceCoins", "archived"])
     .executeTakeFirst();
-  if (!item || item.archived) throw new Refusal("item_unavailable", { itemId });
+  if (!item) throw new Refusal("not_found", { itemId });
+  if (item.archived) throw new Refusal("item_unavailable", { itemId });
   if (item.stock < 0) throw new Refusal("out_of_stock", { itemId, stock: item.stock + qty });
   if (priceCoins !== undefined && priceCoins !== item.priceCoins)
     throw new Refusal("price_changed", { itemId, priceCoins: item.priceCoins });

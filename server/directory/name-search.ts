@@ -35,7 +35,7 @@ export function searchByName<Item>(
   { q = "", cursor, limit }: PageQuery & { q?: string },
   { where, otherText }: { where?: (item: Item) => boolean; otherText?: (item: Item) => string } = {},
 ): Page<Item> {
-  const words = foldText(q).split(" ");
+  const words = [...new Set(foldText(q).split(" "))];
   const after = readCursor(cursor, ["string", "string"]);
   const matches: Listed<Item>[] = [];
   for (const entry of list) {

@@ -1,6 +1,6 @@
 import { rowsPerStatement, toFlag } from "../db/columns";
 import type { Queries } from "../db/tables";
-import { chunked } from "../platform/collections";
+import { inSlices } from "../platform/slices";
 import { newId } from "../platform/ids";
 import { Refusal } from "../platform/refusal";
 import type { Member, Roster } from "../roster/roster";
@@ -60,7 +60,7 @@ export async function saveProfiles(
   rosterVersion: number,
   profiles: readonly Profile[],
 ): Promise<void> {
-  for (const chunk of chunked(profiles, rowsPerStatement)) {
+  for await (const chunk of inSlices(profiles, rowsPerStatement)) {
     const rows = chunk.map((profile) => ({
       id: profile.id,
       orgId: profile.orgId,

@@ -2,9 +2,11 @@ import { existsSync } from "node:fs";
 import { chmod, copyFile, mkdir, mkdtemp, open, rename, rm } from "node:fs/promises";
 import path from "node:path";
 import Sqlite from "better-sqlite3";
+import { sql } from "kysely";
 import type { Config } from "../config";
 import { lockDataDir } from "../db/data-dir-lock";
 import { openDatabase, sqlitePath, type DatabaseLocation } from "../db/database";
+import { formatOf } from "../db/migrate";
 import type { Queries } from "../db/tables";
 import { createLog } from "../platform/log";
 import { OperatorError } from "../platform/operator-error";
@@ -12,13 +14,15 @@ import { copyTables, recordTables } from "./copy-tables";
 
 // A backup is a SQLite database, whichever engine it was taken from.
 
-async function withDatabase(location: DatabaseLocation, use: (db: Queries) => Promise<void>): Promise<void> {
-  const { db } = await openDatabase(location, createLog("warn"));
+type Use = (db: Queries) => Promise<void>;
+
+async function withDatabase(location: DatabaseLocation, use: Use, format?: number): Promise<void> {
+  const { db } = await openDatabase(location, createLog("warn"), { format });
   await use(db).finally(() => db.destroy());
 }
 
-function withSqlite(dataDir: string, use: (db: Queries) => Promise<void>): Promise<void> {
-  return withDatabase({ dataDir, databaseUrl: null }, use);
+function withSqlite(dataDir: string, use: Use, format?: number): Promise<void> {
+  return withDatabase({ dataDir, databaseUrl: null }, use, format);
 }
 
 /** Work is done beside its destination and renamed into place, so that a failure leaves nothing half-written there. */
@@ -78,24 +82,30 @@ function fillPostgres(config: Config, sqlite: Queries): Promise<void> {
   );
 }
 
-/** Copies one moment's state, and holds up no writer. */
+function copyPostgres(postgres: Queries, dataDir: string): Promise<void> {
+  return postgres
+    .transaction()
+    .setIsolationLevel("repeatable read")
+    .execute(async (snapshot) => {
+      // Writing out a large copy leaves this transaction idle for long.
+      await sql`set local idle_in_transaction_session_timeout = 0`.execute(snapshot);
+      const format = await formatOf(snapshot);
+      if (format === 0) throw new OperatorError("The database is empty. Check DATABASE_URL.");
+      const fill: Use = async (copy) => {
+        const tables = await recordTables(copy);
+        await copy.transaction().execute((target) => copyTables(tables, snapshot, target));
+      };
+      await withSqlite(dataDir, fill, format);
+    });
+}
+
+/** Copies one moment's state, and holds up no writer. It migrates nothing, since an older release may be serving. */
 export async function backUp(config: Config, file: string): Promise<void> {
   if (existsSync(file)) throw new OperatorError(`${file} exists already. Name a new file.`);
   await withScratchFolder(path.dirname(file), async (scratch) => {
     if (config.databaseUrl) {
-      await withSqlite(scratch, async (copy) => {
-        const tables = await recordTables(copy);
-        await withDatabase(config, (postgres) =>
-          postgres
-            .transaction()
-            .setIsolationLevel("repeatable read")
-            .execute((snapshot) =>
-              copy.transaction().execute((target) => copyTables(tables, snapshot, target)),
-            ),
-        );
-      });
+      await withDatabase(config, (postgres) => copyPostgres(postgres, scratch), 0);
     } else {
-      // Opened directly, so that a newer release can take a backup without migrating under the running one.
       const live = new Sqlite(requireSqliteFile(config.dataDir));
       live.prepare("vacuum into ?").run(sqlitePath(scratch));
       live.close();

@@ -121,6 +121,13 @@ export class Roster {
     return this.activeAmong(this.structure.departments.get(departmentId)?.agentIds ?? []);
   }
 
+  /** The ids of the departments whose tickets a user works on as an agent. */
+  departmentsOf(user: Member): string[] {
+    return [...this.structure.departments.values()]
+      .filter(({ agentIds }) => agentIds.includes(user.id))
+      .map(({ id }) => id);
+  }
+
   isInChannel(channel: AudienceRule, user: Member): boolean {
     return user.active && (matchesRule(channel, user) || channel.memberIds.includes(user.id));
   }

@@ -191,7 +191,7 @@ export function accessTable(company: Company): AccessRow[] {
     ...rows(staff, ["GET /depot/items/:id", "GET /depot/items/:id/image"], { id: item.id }),
     {
       route: "POST /orders",
-      allowed: signedIn,
+      allowed: staff,
       status: 409,
       body: { clientId: "own", lines: [{ itemId: item.id, qty: 999 }] },
     },

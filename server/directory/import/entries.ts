@@ -1,4 +1,5 @@
 import { emailField, fieldLimits, type ImportProblem } from "@business-messaging/contract";
+import { inSlices } from "../../platform/slices";
 import { languageTagOf } from "./languages";
 import type { SheetRow } from "./sheet";
 
@@ -19,7 +20,9 @@ export const placeholder = /^(-+|[–—]|n\/a|none|null)?$/i;
 export const singleSpaced = (text: string): string => text.replace(/\s+/g, " ").trim();
 
 /** Checks what can be checked without the organization. */
-export function readEntries(rows: readonly SheetRow[]): { entries: Entry[]; problems: ImportProblem[] } {
+export async function readEntries(
+  rows: readonly SheetRow[],
+): Promise<{ entries: Entry[]; problems: ImportProblem[] }> {
   const entries: Entry[] = [];
   const problems: ImportProblem[] = [];
   const firstLines = new Map<string, number>();
@@ -39,7 +42,7 @@ export function readEntries(rows: readonly SheetRow[]): { entries: Entry[]; prob
     return firstLine ? { code: "import_email_repeated", line, firstLine, value: email } : null;
   }
 
-  for (const { line, cells } of rows) {
+  function readEntry({ line, cells }: SheetRow): void {
     const { name = "", firstName = "", lastName = "", roles, location, department } = cells;
     // Beside a column of only first or only last names, "Name" is the other half.
     const isHalf = "firstName" in cells !== "lastName" in cells && !name.includes(firstName || lastName);
@@ -56,5 +59,7 @@ export function readEntries(rows: readonly SheetRow[]): { entries: Entry[]; prob
       entries.push({ line, email, displayName, language, roles, location, department });
     }
   }
+
+  for await (const slice of inSlices(rows)) slice.forEach(readEntry);
   return { entries, problems };
 }

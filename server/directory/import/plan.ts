@@ -8,7 +8,7 @@ import {
 } from "@business-messaging/contract";
 import { rowsPerStatement } from "../../db/columns";
 import type { Queries } from "../../db/tables";
-import { chunked } from "../../platform/collections";
+import { inSlices } from "../../platform/slices";
 import type { Member, Roster } from "../../roster/roster";
 import { blankProfile, type Profile } from "../profiles";
 import type { Entry } from "./entries";
@@ -85,7 +85,7 @@ function describeStep({ line, profile, current }: Step, books: Books): ImportCha
 
 async function findTakenAddresses(db: Queries, orgId: string, newcomers: Step[]): Promise<ImportProblem[]> {
   const problems: ImportProblem[] = [];
-  for (const steps of chunked(newcomers, rowsPerStatement)) {
+  for await (const steps of inSlices(newcomers, rowsPerStatement)) {
     const lines = new Map(steps.map(({ profile, line }) => [profile.email, line]));
     const taken = await db
       .selectFrom("users")
@@ -113,11 +113,17 @@ export async function planImport(
     departments: new NameBook("department", roster.structure.departments, addMissing, problems),
   };
   const usersByEmail = new Map([...roster.users.values()].map((user) => [user.email, user]));
-  const steps = file.entries.map((entry): Step => {
+  const stepOf = (entry: Entry): Step => {
     const current = usersByEmail.get(entry.email);
     if (!current && !entry.displayName) problems.push({ code: "import_name_missing", line: entry.line });
-    return { line: entry.line, current, profile: applyEntry(entry, current ?? blankProfile(roster, now), books) };
-  });
+    return {
+      line: entry.line,
+      current,
+      profile: applyEntry(entry, current ?? blankProfile(roster, now), books),
+    };
+  };
+  const steps: Step[] = [];
+  for await (const entries of inSlices(file.entries)) steps.push(...entries.map(stepOf));
   const newcomers = steps.filter(({ current }) => !current);
   refuseProblems(problems.concat(await findTakenAddresses(db, roster.organization.id, newcomers)));
 
@@ -133,7 +139,11 @@ export async function planImport(
       unchanged: steps.length - changes.length,
       deactivated: steps.filter(({ current }) => current?.active === false).length,
       changes: changes.slice(0, importLimits.listed).map((step) => describeStep(step, books)),
-      added: { roles: addedTo(books.roles), locations: addedTo(books.locations), departments: addedTo(books.departments) },
+      added: {
+        roles: addedTo(books.roles),
+        locations: addedTo(books.locations),
+        departments: addedTo(books.departments),
+      },
       ignoredColumns: file.ignoredColumns,
     },
   };

@@ -11,9 +11,9 @@ import { readEntries } from "./entries";
 import { planImport, type Plan, type StaffFile } from "./plan";
 import { readSheet } from "./sheet";
 
-function readStaffFile(bytes: Buffer, encoding: string): StaffFile {
+async function readStaffFile(bytes: Buffer, encoding: string): Promise<StaffFile> {
   const sheet = readSheet(bytes, encoding);
-  const { entries, problems } = readEntries(sheet.rows);
+  const { entries, problems } = await readEntries(sheet.rows);
   return { entries, problems: sheet.problems.concat(problems), ignoredColumns: sheet.ignoredColumns };
 }
 
@@ -37,7 +37,11 @@ export function importRoutes(core: Core, translations: Translations): Route[] {
       await db.insertInto("locations").values(rows).execute();
     }
     for (const departments of chunked(books.departments.additions, rowsPerStatement)) {
-      const rows = departments.map((each) => ({ ...typed(each), acceptsTickets: 0 as const, agentIds: "[]" }));
+      const rows = departments.map((each) => ({
+        ...typed(each),
+        acceptsTickets: 0 as const,
+        agentIds: "[]",
+      }));
       await db.insertInto("departments").values(rows).execute();
     }
   }
@@ -48,9 +52,10 @@ export function importRoutes(core: Core, translations: Translations): Route[] {
       query: importQuerySchema,
       upload: { megabytes: importLimits.megabytes },
       async handle({ caller: { user, roster }, query, file = Buffer.alloc(0) }): Promise<ImportReport> {
-        const staff = readStaffFile(file, query.encoding);
+        const staff = await readStaffFile(file, query.encoding);
         const options = { addMissing: query.addMissing ?? false, now: core.clock.now() };
-        if (query.preview) return { applied: false, ...(await planImport(core.db, roster, staff, options)).report };
+        if (query.preview)
+          return { applied: false, ...(await planImport(core.db, roster, staff, options)).report };
         const { result } = await core.transact((tx) =>
           core.rosters.change(tx, user.orgId, async (before, version) => {
             const plan = await planImport(tx.db, before, staff, options);

@@ -30,11 +30,19 @@ const headerSearch = { rows: 30, characters: 64_000 };
 const spreadsheetRows = 2 ** 20;
 /** The first bytes of a ZIP (xlsx, ods, numbers) and of an old Excel file. */
 const workbookSignatures = ["504b0304", "d0cf11e0"];
+/** Excel's "CSV UTF-8" and "Unicode Text" say what they are. Its other formats do not. */
+const byteOrderMarks = [
+  ["efbbbf", "utf-8"],
+  ["fffe", "utf-16le"],
+  ["feff", "utf-16be"],
+] as const;
 
 const lineBreaksIn = (text: string): number => (text.includes("\n") ? text.split("\n").length - 1 : 0);
 
-function decode(file: Buffer, encoding: string): string {
-  if (workbookSignatures.includes(file.toString("hex", 0, 4))) throw new Refusal("import_workbook");
+function decode(file: Buffer, chosenEncoding: string): string {
+  const start = file.toString("hex", 0, 4);
+  if (workbookSignatures.includes(start)) throw new Refusal("import_workbook");
+  const encoding = byteOrderMarks.find(([mark]) => start.startsWith(mark))?.[1] ?? chosenEncoding;
   const text = iconv.decode(file, encoding).replace(/\r\n?/g, "\n");
   const garbledAt = text.search(/[\0\ufffd]/);
   if (garbledAt < 0) return text;
@@ -67,7 +75,11 @@ function refuseRepeatedColumn({ columns, headings }: Header, line: number): void
 }
 
 /** Spreadsheets and web pages leave invisible characters in copied text. */
-const clean = (cell: string): string => cell.replace(/[\u00ad\u200b\u2060\ufeff]/g, "").normalize().trim();
+const clean = (cell: string): string =>
+  cell
+    .replace(/[\u00ad\u200b\u2060\ufeff]/g, "")
+    .normalize()
+    .trim();
 
 export function readSheet(file: Buffer, encoding: string): Sheet {
   const text = decode(file, encoding);
