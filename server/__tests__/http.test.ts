@@ -37,7 +37,6 @@ test("an overlong list is refused before it is checked, and a route's room for a
 
 test("a small file that would unpack into a huge picture is refused", async () => {
   const { ada } = await createOrganization(server);
-<<<<<<< Updated upstream
   const gif = await sharp({ create: { width: 1, height: 1, channels: 3, background: "red" } })
     .gif()
     .toBuffer();
@@ -46,13 +45,6 @@ test("a small file that would unpack into a huge picture is refused", async () =
   const form = new FormData();
   for (const [name, value] of Object.entries({ name: "Cap", priceCoins: "1", stock: "1" }))
     form.set(name, value);
-=======
-  const gif = await sharp({ create: { width: 1, height: 1, channels: 3, background: "red" } }).gif().toBuffer();
-  // The width and height of its screen, and then of its frame.
-  for (const at of [6, 8, gif.indexOf(",") + 5, gif.indexOf(",") + 7]) gif.writeUInt16LE(10_000, at);
-  const form = new FormData();
-  for (const [name, value] of Object.entries({ name: "Cap", priceCoins: "1", stock: "1" })) form.set(name, value);
->>>>>>> Stashed changes
   form.set("file", new Blob([new Uint8Array(gif)]));
   expect(await ada.request("POST", "/admin/items", form)).toMatchObject({
     status: 413,

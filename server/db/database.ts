@@ -33,6 +33,8 @@ function postgresDialect(url: string, log: Logger): Dialect {
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     idle_in_transaction_session_timeout: 60_000,
+    // The planner overrates a batch of small look-ups, and then compiles it for longer than it would run.
+    options: "-c jit=off",
   });
   // An unheard error on a connection, idle or in use, would end the process. Its queries fail by themselves.
   pool.on("connect", (client) => client.on("error", () => {}));
