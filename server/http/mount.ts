@@ -49,12 +49,14 @@ export function mountRoutes(
   const limitAddress = createRateLimit(config, addressRate);
   const limitUploads = createRateLimit(config, uploadRate);
 
-  async function admit({ access }: Route, request: FastifyRequest): Promise<SessionCaller | null> {
+  async function admit({ access, upload }: Route, request: FastifyRequest): Promise<SessionCaller | null> {
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
     const caller = token && access !== "public" ? await authenticate(token) : null;
     await (caller ? limitMember(caller.user.id) : limitAddress(request.ip));
     if (access !== "public" && !caller) throw new Refusal("signed_out");
     if (access === "admin" && !caller?.user.isAdmin) throw new Refusal("admins_only");
+    const isJson = request.headers["content-type"]?.startsWith("application/json");
+    if (upload && !isJson) await limitUploads(caller?.user.id ?? request.ip);
     return caller;
   }
 
@@ -71,7 +73,6 @@ export function mountRoutes(
         const { fields, file } = route.upload
           ? await readUpload(request, route.upload.megabytes)
           : { fields: request.body };
-        if (file) await limitUploads(caller?.user.id ?? request.ip);
         if (route.body && Buffer.isBuffer(fields))
           throw new Refusal("bad_request", { cause: "send JSON, as application/json" });
         validate(yup.mixed(), request.params);

@@ -19,7 +19,7 @@ import type { Roster } from "../roster/roster";
 import type { Desk } from "./desk";
 import { presentWithThreads } from "./reading";
 import { bigint } from "./sql-values";
-import { departmentsOf, mayWork } from "./staffing";
+import { mayWork } from "./staffing";
 
 type Condition = Expression<SqlBool>;
 
@@ -58,7 +58,7 @@ function queueParts({ user, roster }: Caller, departmentId?: string, everyDepart
     return own ? sql`"departmentId" = ${id}` : sql`"departmentId" = ${id} and ${notOwn}`;
   };
   const allDepartments = [...roster.structure.departments.keys()];
-  const ownDepartments = departmentsOf(roster, user);
+  const ownDepartments = roster.departmentsOf(user);
   if (departmentId) {
     if (!(user.isAdmin ? allDepartments : ownDepartments).includes(departmentId))
       throw new Refusal("not_found", { field: "departmentId" });

@@ -41,13 +41,6 @@ export function isShownToAdmins(roster: Roster, ticket: TicketState): boolean {
   return agents.length === 0 || heldOutside || ticket.missCount >= missesToEscalate;
 }
 
-export function departmentsOf(roster: Roster, user: Member): string[] {
-  return [...roster.structure.departments.values()]
-    .filter(({ agentIds }) => agentIds.includes(user.id))
-    .map(({ id }) => id);
-}
-
 export function nameOf(roster: Roster, userId: string | null): string | null {
   return (userId && roster.users.get(userId)?.displayName) || null;
 }
-

@@ -1,3 +1,5 @@
+import { readFileSync } from "node:fs";
+import { interfaceLanguages } from "@business-messaging/contract";
 import fc from "fast-check";
 import iconv from "iconv-lite";
 import Papa from "papaparse";
@@ -166,6 +168,12 @@ test.each(["utf-8", "utf-16le", "utf-16be"])(
     expect(await staff()).toMatchObject([{ displayName: "Zoë O’Neil" }]);
   },
 );
+
+test.each(interfaceLanguages)("the columns may be headed as the app names them in %s", (language) => {
+  const { fields } = JSON.parse(readFileSync(`mobile/locales/${language}/admin.json`, "utf8")).import;
+  const file = `email,${Object.values(fields).join()}\nzoe@example.com`;
+  expect(readSheet(Buffer.from(file), "utf-8").ignoredColumns).toEqual([]);
+});
 
 test("every faulty line is named with its cause", async () => {
   await ada.post("/admin/departments", { name: "IT" });
