@@ -34,7 +34,7 @@ export function UsersScreen(): ReactNode {
       leading={(user) => <Avatar name={user.displayName} size={40} />}
       status={statusOf}
       columns={[
-        { label: t("name"), text: (user) => user.displayName, share: 3 },
+        { label: t("users.name"), text: (user) => user.displayName, share: 3 },
         { label: t("users.email"), text: (user) => user.email, share: 4, wideOnly: true },
         {
           label: t("pages.roles.title"),
@@ -64,12 +64,16 @@ export function UsersScreen(): ReactNode {
           {
             kind: "text",
             name: "displayName",
-            label: t("name"),
+            label: t("users.name"),
             autoCapitalize: "words",
             autoComplete: "off",
           },
           { kind: "email", name: "email", label: t("users.email"), autoComplete: "off" },
-          { kind: "custom", name: "language", element: <LanguageField name="language" label={t("users.defaultLanguage")} /> },
+          {
+            kind: "custom",
+            name: "language",
+            element: <LanguageField name="language" label={t("users.defaultLanguage")} />,
+          },
           { kind: "many", name: "roleIds", label: t("pages.roles.title"), options: optionsOf(roles) },
           {
             kind: "one",
