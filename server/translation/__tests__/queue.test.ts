@@ -53,6 +53,16 @@ async function setUp(answer: ScriptedEngine["answer"] = inEnglish) {
 
 const startAt8 = { translationState: "done", translations: { en: "Start at 8" } };
 
+test("a text that cannot be stored holds back no other", async () => {
+  const { server, service, textOf, reads } = await setUp();
+  service().onSettled("message", async (_tx, settled) => {
+    if (settled.some(({ textId }) => textId === "faulty")) throw new Error("Refused");
+  });
+  const owed = ["faulty", "sound"].map((id) => ({ ...textOf(id, "Entrada a las 8"), languages: ["en"] }));
+  await server.app.core.transact((tx) => service().owe(tx, owed, "live"));
+  await reads("sound", "Entrada a las 8", startAt8);
+});
+
 test("a text costs one insert and one update, and nothing where no translation is needed", async () => {
   const { server, write, heard } = await setUp();
   server.queries.length = 0;

@@ -7,8 +7,13 @@ import type { ChildReply, ChildTask } from "./protocol";
 const EXTENSION = path.extname(__filename);
 const ENTRY = path.join(__dirname, `engine-child${EXTENSION}`);
 
-/** Has glibc give a model's large blocks back to the system when they are freed, but keep a batch's for the next. */
-const ALLOCATOR_SETTINGS = { MALLOC_MMAP_THRESHOLD_: "6000000", MALLOC_TRIM_THRESHOLD_: "16000000" };
+const ALLOCATOR_SETTINGS = {
+  // Has glibc give a model's large blocks back to the system when they are freed, but keep a batch's for the next.
+  MALLOC_MMAP_THRESHOLD_: "6000000",
+  MALLOC_TRIM_THRESHOLD_: "16000000",
+  // Every token reads megabytes of weights, which is faster from huge pages.
+  GLIBC_TUNABLES: "glibc.malloc.hugetlb=1",
+};
 
 function forkChild(): ChildProcess {
   const loader = EXTENSION === ".ts" ? ["--require", createRequire(__filename).resolve("tsx/cjs")] : [];

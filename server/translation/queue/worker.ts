@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import type { TranslationOutcome } from "@business-messaging/contract";
 import type { Core } from "../../core";
 import type { Transaction } from "../../db/transaction";
+import { groupBy } from "../../platform/collections";
 import { repeat, type RepeatingJob } from "../../platform/repeat";
 import type { Priority } from "../sentence-engine";
 import type { Terminology } from "../text/terminology";
@@ -174,23 +175,32 @@ export class TranslationWorker {
 
   /** Results that arrive while one transaction commits share the next. */
   private async storeAll(): Promise<void> {
-    const { transact, clock, log } = this.core;
     do {
       await nextTurn();
       const results = this.unstored;
       this.unstored = [];
+      await this.store(results);
+      for (const { job } of results) this.held[priorityOf(job)].delete(job);
+    } while (this.unstored.length > 0);
+    this.storing = null;
+  }
+
+  private async store(results: Result[]): Promise<void> {
+    const { transact, clock, log } = this.core;
+    try {
       const retryAt = await transact(async (tx) => {
         const stored = await storeResults(tx.db, results, this.parts.translator, clock.now());
         await this.parts.announce(tx, stored.settled);
         return stored.nextDueAt;
-      }).catch((error: unknown) => {
-        log.error({ err: error }, "translations could not be stored");
-        return clock.now() + claimMs;
       });
       this.sweepAt = Math.min(this.sweepAt, retryAt);
-      for (const { job } of results) this.held[priorityOf(job)].delete(job);
-    } while (this.unstored.length > 0);
-    this.storing = null;
+    } catch (error) {
+      // Texts that fail together come due together, so one that cannot be stored would hold the others back for good.
+      const byJob = [...groupBy(results, ({ job }) => job).values()];
+      if (byJob.length > 1) return void (await Promise.all(byJob.map((own) => this.store(own))));
+      log.error({ err: error }, "a translation could not be stored");
+      this.sweepAt = Math.min(this.sweepAt, clock.now() + claimMs);
+    }
   }
 }
 

@@ -1,11 +1,12 @@
 import { keepsQuantities } from "./quantities";
 import { hasLetters, wordsOf } from "./scripts";
+import { swapsUnits } from "./units";
 
 /**
  * `padding` (a short sentence gains a doubled word or an aside) is only a reason to try again: "had had" is English.
  * The others must never be shown.
  */
-export type Fault = "pieces" | "quantities" | "empty" | "loop" | "length" | "padding";
+export type Fault = "pieces" | "quantities" | "units" | "empty" | "loop" | "length" | "padding";
 
 /** The most times that one phrase of up to eight words follows itself. */
 function longestRepetition(words: string[]): number {
@@ -42,6 +43,7 @@ export function findFault(source: string, from: string, translation: string, to:
   const [sourceWeight, weight] = [weightOf(sourceWords), weightOf(words)];
   if (weight > sourceWeight * 2.2 + 24 || weight < sourceWeight * 0.45 - 8) return "length";
   if (!keepsQuantities(source, from, translation, to)) return "quantities";
+  if (swapsUnits(source, from, translation, to)) return "units";
   const gainsAside = aside.test(translation) && !source.includes("(");
   return sourceWords.length <= 4 && (repeated > allowed || gainsAside) ? "padding" : null;
 }

@@ -5,6 +5,7 @@ import {
   followsVerb,
   introducesPerson,
   isArticle,
+  isCommonGivenName,
   isEverydayWord,
   jobWords,
   precedesDate,
@@ -47,7 +48,9 @@ export class NameIndex {
   nameAt(words: Word[], first: number, language: string): number | undefined {
     const last = this.fullNameAt(words, first);
     if (last !== undefined && !readsAsWords(words.slice(first, last + 1), language)) return last;
-    return this.isLoneName(words, first, language) ? first : undefined;
+    return this.isLoneName(words, first, language) || isWellKnownName(words, first, language)
+      ? first
+      : undefined;
   }
 
   private isLoneName(words: Word[], position: number, language: string): boolean {
@@ -82,6 +85,14 @@ export class NameIndex {
       (next?.gap === " " && isCapitalised(next)) || (position > 1 && isCapitalised(words[position - 1]));
     return isGiven || isIntroduced || !isInTitle;
   }
+}
+
+/** A guest's or a supplier's first name, which a model would translate ("Tiago", "James"). Not that of "San Diego" or "King George". */
+function isWellKnownName(words: Word[], position: number, language: string): boolean {
+  const [before, word] = [words[position - 1], words[position]!];
+  if (!isCommonGivenName(language, word.folded) || !isCapitalised(word)) return false;
+  const followsTitle = word.gap === " " && isCapitalised(before) && position > 1;
+  return !followsTitle && !/^(?:sao|san|santa|santo|saint|st)$/.test(before?.folded ?? "");
 }
 
 /** "will do" and "an long" are not people, whoever works here. */

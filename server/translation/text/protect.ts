@@ -36,6 +36,8 @@ const symbols = [
 
 const opaque = pattern(
   String.raw`<\/?[a-z][a-z\d]*(?: [\w-]+=[^<>\n]{1,200})?\/?>`,
+  // Models have no token for braces, and put spaces in angle brackets.
+  String.raw`\{[^\s{}]{1,40}\}|<\d{1,9}>`,
   String.raw`(?<![^\s("“])\/[a-zA-Z][\w/-]*${wordEnd}`,
   String.raw`${wordStart}#(?=\d*\p{L})${wordCharacter}(?:[_-]?${wordCharacter})*`,
   String.raw`(?<!\w)[A-Za-z\d]+(?:_[A-Za-z\d]+)+`,
@@ -52,6 +54,8 @@ const codes = pattern(
   // Telephone numbers, dates and other digit groups, whose order and punctuation matter.
   String.raw`(?<![\w+])(?:\+\d{1,3}[ -]?(?:\(\d{1,4}\)[ -]?)?|\(\d{2,4}\) ?)\d{2,}(?:[ .-]\d{2,})+(?!\w)`,
   String.raw`(?<![\w.,:/-])(?:\d+(?:\/\d+)+|\d+(?:-\d+){2,}|\d{3,5}-\d{4}(?<!\b(?:1\d|20)\d\d-\d{4})|\d+(?:\.\d+)*\.\d{1,2}\.\d+|\d+(?:\.\d+)+[-/][\d/-]*\d{2}(?![.,]\d)(?<=\d{3}-\d\d))(?![\w:])`,
+  // No amount starts with a zero and has several groups.
+  String.raw`(?<![\w.,:])0\d+(?:\.\d{3})+(?![\w]|[.,/-]\d)`,
   String.raw`(?<![\w&])[#*]\d+#?(?![\w*])`,
   String.raw`(?<!\d ?)[¼-¾⅐-⅞]`,
   // Letters then digits (PX0099931, A4, INV-2024-7), or digits then capitals that are no unit (4B, 7XK2).
@@ -88,13 +92,29 @@ function matches(text: string, expression: RegExp, kind: Piece["kind"]): PieceSp
 function mentionSpans(text: string, words: Word[], { names }: Terminology): PieceSpan[] {
   if (!text.includes("@")) return [];
   const wordAt = new Map(words.map((word, position) => [word.start, position]));
-  return matches(text, mentions, "mention").map((span) => {
+  const spans = matches(text, mentions, "mention").map((span) => {
     const first = wordAt.get(span.start + 1);
     const last = first === undefined ? undefined : names.fullNameAt(words, first);
     if (last === undefined) return span;
     const nameEnd = words[last]!.end;
     return { ...span, end: /^[._-]\w/.test(text.slice(nameEnd, span.end)) ? span.end : nameEnd };
   });
+  return joinLongLists(text, spans);
+}
+
+const mostMentionsApart = 3;
+
+/** A model loses count in a long list of people, so the list becomes one piece. */
+function joinLongLists(text: string, spans: PieceSpan[]): PieceSpan[] {
+  const lists: PieceSpan[][] = [];
+  for (const span of spans) {
+    const list = lists.at(-1);
+    if (list && /^,? $/.test(text.slice(list.at(-1)!.end, span.start))) list.push(span);
+    else lists.push([span]);
+  }
+  return lists.flatMap((list) =>
+    list.length > mostMentionsApart ? { ...list[0]!, end: list.at(-1)!.end } : list,
+  );
 }
 
 function termSpans(text: string, words: Word[], language: string, terminology: Terminology): PieceSpan[] {

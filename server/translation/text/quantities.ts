@@ -100,7 +100,7 @@ function readTime(
   const { hour: typedHour, minute = "00", half } = match.groups!;
   if (!half) {
     return {
-      readings: clockReadings(Number(typedHour), minute, match.input, isSource, true),
+      readings: clockReadings(Number(typedHour), minute, match.input, isSource, /^0|h/i.test(typed)),
       writeIn: () => typed,
     };
   }

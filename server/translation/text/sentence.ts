@@ -33,6 +33,7 @@ const morePrudent = { own: "common", common: "labels", labels: "brackets", brack
 
 function nextWay(way: Way, fault: Fault): Way | undefined {
   if (fault === "quantities" && !way.hidesQuantities) return { ...way, hidesQuantities: true };
+  if (fault === "units" && !way.hidesUnits) return { ...way, hidesUnits: true };
   if (fault !== "pieces" && way.framing !== "bare")
     return { ...way, framing: way.framing === "dialogue" ? "plain" : "bare" };
   const pieces = morePrudent[way.pieces];
@@ -57,7 +58,12 @@ async function translateWhole(sentence: Masked, { from, to, isRough, run }: Hop)
     !isRough &&
     !sentence.text.startsWith("-") &&
     wordsOf(sentence.text).length + sentence.pieces.length <= mostWordsAsDialogue;
-  const firstWay: Way = { pieces: "own", hidesQuantities: false, framing: isShort ? "dialogue" : "plain" };
+  const firstWay: Way = {
+    pieces: "own",
+    hidesQuantities: false,
+    hidesUnits: false,
+    framing: isShort ? "dialogue" : "plain",
+  };
 
   for (let way: Way | undefined = firstWay; way;) {
     const disguised = disguiseSentence(sentence, way, from, to, usesNames);

@@ -1,7 +1,8 @@
 /** Chat spellings that models do not know. Only those with one likely meaning are listed. */
 const spellings: Record<string, string> = {
   en: `u=you,ur=your,pls=please,plz=please,thx=thanks,thnx=thanks,ty=thank you,tmrw=tomorrow,tmr=tomorrow,
-    tonite=tonight,bc=because,cuz=because,idk=I don't know,omw=on my way,brb=be right back,np=no problem,
+    tonite=tonight,2nite=tonight,2night=tonight,2moro=tomorrow,2morrow=tomorrow,2day=today,ttyl=talk to you later,
+    bc=because,cuz=because,idk=I don't know,omw=on my way,brb=be right back,np=no problem,
     asap=as soon as possible,btw=by the way,fyi=for your information,nvm=never mind,lmk=let me know,rn=right now,
     ppl=people,mgr=manager,mins=minutes,gonna=going to,wanna=want to,gotta=have to,i=I,im=I'm,ive=I've,dont=don't,
     doesnt=doesn't,didnt=didn't,cant=can't,wont=won't,isnt=isn't,arent=aren't,wasnt=wasn't,havent=haven't,
@@ -16,7 +17,8 @@ const spellings: Record<string, string> = {
     vlw=obrigado,blz=está bem,qdo=quando,qnd=quando,cmg=comigo,ngm=ninguém,alguem=alguém,ninguem=ninguém,dps=depois,
     agr=agora,msg=mensagem,tô=estou,to=estou,tá=está,ta=está,tava=estava,estao=estão,ja=já,eh=é,oq=o que,
     cadê=onde está,cade=onde está,pra=para,ate=até,sao=são,sabado=sábado,terca=terça,horario=horário,ferias=férias,reuniao=reunião,onibus=ônibus,
-    transito=trânsito,atencao=atenção,entao=então,valeu=obrigado`,
+    transito=trânsito,atencao=atenção,entao=então,valeu=obrigado,pro=para o,pros=para os,pras=para as,
+    pd=pode,denovo=de novo,cartao=cartão,naum=não,amnh=amanhã,msm=mesmo,qto=quanto,aki=aqui`,
   de: `vllt=vielleicht,vlt=vielleicht,evtl=eventuell,nix=nichts`,
   ru: `спс=спасибо,пж=пожалуйста,пжл=пожалуйста,щас=сейчас,сёдня=сегодня`,
 };
@@ -28,11 +30,19 @@ const tables = new Map(
   ]),
 );
 
-const looseWord = /(?<![\p{L}\p{N}'’./-])\p{L}\p{Ll}*(?![\p{L}\p{N}/-]|\.\p{L})/gu;
+const looseWord = /(?<![\p{L}\p{N}'’./-])[\p{L}2]\p{Ll}*(?![\p{L}\p{N}/-]|\.\p{L})/gu;
 
-/** "na segunda" is Monday, though a model reads "in the second". */
-const portugueseWeekday =
-  /(?<=(?:^| )(?:na|até|de|para|nesta|nessa|próxima|toda) )(?:segunda|terça|quarta|quinta|sexta)(?=$|[,;]| (?:às?|de|e|ou) )/giu;
+/** Spellings that have their meaning only before certain words. */
+const spellingsInContext: Record<string, [RegExp, string][]> = {
+  en: [[/(?<=^|[,"“] ?)its(?= (?:an?|the|not|too|so|ok|on|in|at|my|\p{Sc}?\d\S*)(?!\p{L}))/giu, "it's"]],
+  pt: [
+    // Before a number it is "número", and a lost "não" turns the sentence around.
+    [/(?<=^|[ ,])(?<!letra )n(?= \p{Ll}|$)/gu, "não"],
+    [/(?<=^| )p\/ ?(?=[\p{L}\d]{2}|\d)/gu, "para "],
+    [/(?<=^| )c\/ ?(?=\p{L}{2})/gu, "com "],
+    [/(?<=^| )s\/ ?(?=\p{L}{2})/gu, "sem "],
+  ],
+};
 
 /** "obrigadooooo" and "gooood". German is left its triple letters, and Roman numerals theirs. */
 function shortenDrawls(sentence: string, language: string): string {
@@ -48,5 +58,8 @@ export function spellOut(sentence: string, language: string): string {
     looseWord,
     (word, offset: number) => table?.get(offset === 0 ? word.toLowerCase() : word) ?? word,
   );
-  return language === "pt" ? spelled.replace(portugueseWeekday, "$&-feira") : spelled;
+  return (spellingsInContext[language] ?? []).reduce(
+    (text, [spelling, words]) => text.replace(spelling, words),
+    spelled,
+  );
 }

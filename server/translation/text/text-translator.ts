@@ -1,5 +1,7 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import type { TranslationFailure, TranslationOutcome } from "@business-messaging/contract";
 import { LRUCache } from "lru-cache";
+import { chunked } from "../../platform/collections";
 import type { SentenceEngine } from "../sentence-engine";
 import type { Coverage, TranslationRequest, Translator } from "../translator";
 import { batchSentences } from "./batcher";
@@ -40,6 +42,8 @@ class Untranslatable extends Error {
 }
 
 const pivot = "en";
+/** Hundreds of short lines, prepared and checked all at once, would hold up the event loop. */
+const partsPerTurn = 60;
 
 /** Puts back the house terms that have no fixed wording in any of these languages, for the model to translate. */
 function releaseTerms(sentence: Masked, languages: string[], write: (term: Piece) => string): Masked {
@@ -188,7 +192,12 @@ export function createTextTranslator(options: TextTranslatorOptions): Translator
       }
 
       try {
-        return { ok: true, text: joinParts(await Promise.all(parts.map(translatePart)), parts, to), rough };
+        const texts: string[] = [];
+        for (const slice of chunked(parts, partsPerTurn)) {
+          if (texts.length > 0) await nextTurn();
+          texts.push(...(await Promise.all(slice.map(translatePart))));
+        }
+        return { ok: true, text: joinParts(texts, parts, to), rough };
       } catch (error) {
         if (error instanceof Untranslatable) return { ok: false, reason: error.reason };
         options.onEngineError?.(error);

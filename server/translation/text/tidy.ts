@@ -2,6 +2,7 @@ import { foldWord } from "./phrase-index";
 import { anyMarker } from "./pieces";
 import { capitalise, writingOf } from "./scripts";
 import { spellOut } from "./shorthand";
+import { clarifyTimes } from "./spoken-times";
 import { isProperWord, isStressedWord } from "./word-lists";
 
 /** A sentence as a model likes it, and the way to give its translation the writer's style back. */
@@ -63,6 +64,13 @@ function lowerFirst(translation: string, language: string): string {
   );
 }
 
+/** Models leave a lone quotation mark at a sentence's edge, and spaces inside *emphasis*. */
+function mendMarks(translation: string, source: string): string {
+  const hasLoneQuote = translation.match(/["“”]/g)?.length === 1 && !/["“”„«»「」]/.test(source);
+  const text = hasLoneQuote ? translation.replace(/^["“”] ?|["“”](?=[.!?]?$)/, "") : translation;
+  return /\*\S[^*]*\*/.test(source) ? text.replace(/\* ?([^*]+?) ?\*/g, "*$1*") : text;
+}
+
 export function tidy(sentence: string, language: string): Tidied {
   const cleaned = sentence
     .normalize()
@@ -80,7 +88,7 @@ export function tidy(sentence: string, language: string): Tidied {
   const calmed = isShouted
     ? body.replace(/\p{L}+(?![\p{L}$])/gu, (word) => word.toLowerCase())
     : calm(body, language, lowered);
-  const spelled = restoreCapitals(spellOut(calmed, language), language);
+  const spelled = restoreCapitals(clarifyTimes(spellOut(calmed, language), language), language);
   const startsLower = /^[¿¡"“«'(]*\p{Ll}/u.test(body);
 
   let stop = typedEnding.trim();
@@ -97,7 +105,7 @@ export function tidy(sentence: string, language: string): Tidied {
     isShouted,
     isCapitalised: !startsLower,
     restyle(translation, target) {
-      let text = translation;
+      let text = mendMarks(translation, body);
       if (!isPlainEnding && (typedEnding || stop !== "?") && !endsWithAbbreviation.test(text)) {
         text = text.replace(ending, "") + typedEnding;
       }

@@ -88,6 +88,7 @@ const commonGivenNames = new Set(
   amanda laura amy anna emma jane alice kate lucy helen julia
   maria ana jose joao juan carlos luis pedro paulo pablo antonio francisco miguel jorge lucas gabriel rafael diego
   fernando ricardo roberto bruno felipe manuel marcos carmen sofia isabel teresa juliana fernanda camila mariana marta
+  tiago guilherme guillermo henrique enrique eduardo andre andres mateus mateo filipe tomas esteban joana juana catarina
   jean marie michel sophie hans klaus mohammed ahmed omar fatima`.split(/\s+/),
 );
 
@@ -97,9 +98,12 @@ const isEnglishProperWord = wordList({
     japanese italian american mexican`,
 });
 
+export const isCommonGivenName: WordList = (language, word = "") =>
+  commonGivenNames.has(word) && !isEverydayWord(language, word);
+
 /** Words that keep a capital in careful writing. A model takes "tom" for a noun, and "Tom" for a person. */
-export const isProperWord: WordList = (language, word = "") =>
-  isEnglishProperWord(language, word) || (commonGivenNames.has(word) && !isEverydayWord(language, word));
+export const isProperWord: WordList = (language, word) =>
+  isEnglishProperWord(language, word) || isCommonGivenName(language, word);
 
 /** Shared accounts are named after jobs and places ("Front Desk", "Store Manager"), which does not make these names. */
 export const jobWords = new Set(
