@@ -36,6 +36,21 @@ if (postgresUrl) {
       await first.close();
     });
 
+    test("editing a person or a department does not wait for a ticket that is being stored", async () => {
+      const { ada, omar, it } = await createCompany(first);
+      await second.app.core.transact(async ({ db }) => {
+        // The locks that a new row takes on those it refers to.
+        await db.selectFrom("users").select("id").where("id", "=", omar.id).forKeyShare().execute();
+        await db.selectFrom("departments").select("id").where("id", "=", it.id).forKeyShare().execute();
+        expect(await ada.patch(`/admin/users/${omar.id}`, { language: "ar" })).toMatchObject({
+          language: "ar",
+        });
+        expect(await ada.patch(`/admin/departments/${it.id}`, { agentIds: [] })).toMatchObject({
+          agentIds: [],
+        });
+      });
+    });
+
     test("an event far larger than one notification crosses whole", async () => {
       const { tom, omar, channel } = await createCompany(first);
       const [sender, reader] = [await tom.connect(), await omar.on(second).connect()];

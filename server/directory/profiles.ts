@@ -24,9 +24,12 @@ export function blankProfile({ organization }: Roster, now: number): Profile {
   };
 }
 
+/**
+ * Not the address. Naming a unique column in an upsert makes PostgreSQL lock out every row that refers to the user, such as a
+ * new ticket, and the two deadlock.
+ */
 const editedColumns = [
   "displayName",
-  "email",
   "roleIds",
   "locationId",
   "departmentId",
@@ -60,6 +63,10 @@ export async function saveProfiles(
   rosterVersion: number,
   profiles: readonly Profile[],
 ): Promise<void> {
+  const taken = profiles.length === 1 ? profiles[0]?.email : "one of these addresses";
+  const refusingTaken = (write: Promise<unknown>): Promise<unknown> =>
+    refusingBreach("unique", () => new Refusal("email_taken", { field: "email", email: taken }), write);
+
   for await (const chunk of inSlices(profiles, rowsPerStatement)) {
     const rows = chunk.map((profile) => ({
       id: profile.id,
@@ -74,10 +81,7 @@ export async function saveProfiles(
       createdAt: profile.createdAt,
       rosterVersion,
     }));
-    const email = profiles.length === 1 ? chunk[0]?.email : "one of these addresses";
-    await refusingBreach(
-      "unique",
-      () => new Refusal("email_taken", { field: "email", email }),
+    await refusingTaken(
       db
         .insertInto("users")
         .values(rows)
@@ -90,6 +94,10 @@ export async function saveProfiles(
         )
         .execute(),
     );
+  }
+  for (const { id, email } of profiles) {
+    if ((before.users.get(id)?.email ?? email) !== email)
+      await refusingTaken(db.updateTable("users").set({ email }).where("id", "=", id).execute());
   }
   await dropAgentsWhoMoved(db, before, profiles);
 }

@@ -51,10 +51,11 @@ export function recordRoutes<Name extends Table, Input extends object>(
     const { after } = await core.transact((tx) =>
       core.rosters.change(tx, user.orgId, async (roster) => {
         const stored = storedId === null ? undefined : found(recordsOf(roster).get(storedId));
-        const row = { ...kind.toRow(input, stored, { user, roster }), id, orgId: user.orgId };
+        // The id is left out of the update, or PostgreSQL would lock out new tickets that refer to it, and deadlock with them.
+        const row = { ...kind.toRow(input, stored, { user, roster }), orgId: user.orgId };
         await queriesOf(tx)
           .insertInto(table)
-          .values(row)
+          .values({ ...row, id })
           .onConflict((conflict) => conflict.column("id").doUpdateSet(row))
           .execute();
       }),
