@@ -10,8 +10,8 @@ export const chatLimits = {
   searchLength: 200,
   /** The least time between two reminders about one message. */
   reminderMinutes: 5,
-  /** Unread counts stop here, and the app shows "99+". */
-  unreadCount: 100,
+  /** Unread counts stop here, so that a long absence costs no more than this to count. */
+  unreadCount: 1000,
   /** Channels in one catch-up request. */
   catchUpChannels: 200,
   /** Past this many changes in a channel, catch-up answers with its newest page instead. */

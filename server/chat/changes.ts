@@ -1,4 +1,4 @@
-import type { ReactionEmoji } from "@business-messaging/contract";
+import { coinLimits, type ReactionEmoji } from "@business-messaging/contract";
 import { rowsPerStatement } from "../db/columns";
 import type { MessageRow } from "../db/tables/chat";
 import type { Transaction } from "../db/transaction";
@@ -111,7 +111,7 @@ export function editMessage(
     if (row.senderId !== user.id) throw new Refusal("not_your_message");
     refuseIfRecord(row, conversation);
     if (row.deletedAt !== null) throw new Refusal("message_deleted");
-    const body = checkBody(typed);
+    const body = checkBody(typed, row.kind === "celebration" ? coinLimits.awardMessageLength : undefined);
     if (body === row.body) return null;
 
     const before = detailsOf(row);

@@ -36,8 +36,7 @@ export const undeterminedLanguage = "und";
 const visibleCharacter = /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}]/u;
 
 /** The text as it is stored. Half of a surrogate pair, which neither engine can keep, becomes U+FFFD. */
-export function checkBody(body: string): string {
-  const max = chatLimits.messageLength;
+export function checkBody(body: string, max: number = chatLimits.messageLength): string {
   if (body.length > 2 * max || (body.length > max && [...body].length > max))
     throw new Refusal("message_too_long", { max });
   if (!visibleCharacter.test(body)) throw new Refusal("message_empty");

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import type { MessageRow } from "../db/tables/chat";
 import { rowsPerStatement } from "../db/columns";
 import { toIso } from "../platform/clock";
@@ -79,6 +80,7 @@ export function deliverLive(context: ChatContext): void {
       readers.filter(({ userId }) => isConnected(userId)),
       rowsPerStatement,
     )) {
+      await nextTurn();
       const states = await loadReadStates(context, chunk);
       chunk.forEach(({ userId, channelId }, index) =>
         hub.send([userId], { type: "cursor.updated", channelId, ...states[index]!.state }),
@@ -98,6 +100,7 @@ export function deliverLive(context: ChatContext): void {
     if (event.change === "unread") return recount(places.map(({ access }) => access));
     for (const [language, own] of groupBy(places, (place) => place.language)) {
       for (const chunk of chunked(own, rowsPerStatement)) {
+        await nextTurn();
         const channels = await describeChannels(context, roster, chunk, language);
         channels.forEach((channel, index) =>
           hub.send([chunk[index]!.access.userId], { type: "channel.updated", channel }),

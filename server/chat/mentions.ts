@@ -11,23 +11,30 @@ const betweenNameWords = /^(?:[ ._'’-]?|[.,] )$/;
 
 interface NameIndex {
   /** By whole name, and by the part of the e-mail address before its "@". */
-  whole: Map<string, Set<Member>>;
-  first: Map<string, Set<Member>>;
+  whole: Map<string, Member[]>;
+  first: Map<string, Member[]>;
 }
 
-const wordsOf = (text: string): string[] => foldText(text).match(word) ?? [];
+const keyOf = (name: string): string => foldText(name).match(word)?.join(" ") ?? "";
+
+/** A roster shares its unchanged members with the next version, so their names are folded only once. */
+const memberKeys = new WeakMap<Member, { name: string; mailbox: string; first: string }>();
 
 function indexNames(roster: Roster): NameIndex {
   const index: NameIndex = { whole: new Map(), first: new Map() };
-  const add = (names: NameIndex["whole"], words: string[], user: Member): void => {
-    const key = words.join(" ");
-    names.set(key, (names.get(key) ?? new Set<Member>()).add(user));
+  const add = (names: Map<string, Member[]>, key: string, user: Member): void => {
+    if (!names.get(key)?.push(user)) names.set(key, [user]);
   };
   for (const user of roster.activeUsers) {
-    const name = wordsOf(user.displayName);
-    add(index.whole, name, user);
-    add(index.whole, wordsOf(user.email.split("@")[0]!), user);
-    add(index.first, wordsOf(user.displayName.split(" ")[0]!), user);
+    const keys = memberKeys.get(user) ?? {
+      name: keyOf(user.displayName),
+      mailbox: keyOf(user.email.split("@")[0]!),
+      first: keyOf(user.displayName.split(" ")[0]!),
+    };
+    memberKeys.set(user, keys);
+    add(index.whole, keys.name, user);
+    if (keys.mailbox !== keys.name) add(index.whole, keys.mailbox, user);
+    add(index.first, keys.first, user);
   }
   return index;
 }
@@ -56,10 +63,10 @@ export function findMentions(
   const mentions = new Map<string, Mention>();
   for (const { index } of [...body.matchAll(mentionStart)].slice(0, maxMentions)) {
     for (const name of possibleNames(body.slice(index + 1, index + 120))) {
-      const key = wordsOf(name).join(" ");
-      let users = [...(whole.get(key) ?? [])].filter(isPresent);
+      const key = keyOf(name);
+      let users = (whole.get(key) ?? []).filter(isPresent);
       if (users.length === 0) {
-        users = [...(first.get(key) ?? [])].filter(isPresent);
+        users = (first.get(key) ?? []).filter(isPresent);
         if (users.length !== 1) continue;
       }
       for (const { id } of users) mentions.set(`${id} ${name}`, { userId: id, text: `@${name}` });

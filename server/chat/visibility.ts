@@ -83,19 +83,12 @@ export function visibleTo({ userId, seesInternal }: Reader): RawBuilder<boolean>
 /** `visibleTo` across conversations, for a query that joins `conversations` and has only ones that the reader may be in. */
 export function visibleAnywhereTo({ user, roster }: Caller): RawBuilder<boolean> {
   const isOthersThread = sql`(conversations.kind = 'ticket' and conversations."firstUserId" <> ${user.id})`;
-  const departmentIds = departmentsOf(roster, user);
+  const departmentIds = roster.departmentsOf(user);
   const worksOnIt = user.isAdmin
     ? sql`true`
     : sql`conversations."departmentId" in (${sql.join(["", ...departmentIds])})`;
   const seesInternal = sql`case when ${isOthersThread} then 1 else 0 end`;
   return sql`((not ${isOthersThread} or ${worksOnIt}) and ${visibleTo({ userId: user.id, seesInternal })})`;
-}
-
-/** The departments whose tickets a user works on as an agent. */
-export function departmentsOf(roster: Roster, user: Member): string[] {
-  return [...roster.structure.departments.values()]
-    .filter(({ agentIds }) => agentIds.includes(user.id))
-    .map(({ id }) => id);
 }
 
 /** `visibleTo` for the reader on each row of `given`. */

@@ -47,7 +47,16 @@ export const chat: SchemaChange = async (db, engine) => {
     .execute();
   const indexMessages = (name: string, ...columns: string[]) =>
     schema.createIndex(`messages_${name}`).on("messages").columns(columns);
-  await indexMessages("order", "channelId", "createdAt").unique().execute();
+  // With these columns, unread messages are counted from the index alone.
+  await indexMessages(
+    "order",
+    "channelId",
+    "createdAt",
+    "senderId",
+    "internal",
+    "audienceId",
+    "deletedAt",
+  ).execute();
   await indexMessages("retries", "senderId", "clientId").unique().execute();
   await indexMessages("changes", "channelId", "changedAt").where("changedAt", "is not", null).execute();
   await indexMessages("replies", "replyToId").where("replyToId", "is not", null).execute();
@@ -91,7 +100,7 @@ export const chat: SchemaChange = async (db, engine) => {
   if (engine === "sqlite") {
     await searchProgress.addColumn("number", "integer", primaryKey).execute();
     await sql`create virtual table "messageSearch"
-      using fts5(terms, content = '', contentless_delete = 1, detail = none, prefix = '3 4 5', tokenize = ascii)`.execute(
+      using fts5(terms, content = '', contentless_delete = 1, detail = none, prefix = '3 4 5 6 7 8', tokenize = ascii)`.execute(
       db,
     );
   } else {

@@ -27,6 +27,7 @@ export interface Hub {
   /** Serialises the frame once. */
   send(userIds: Iterable<string>, frame: ServerFrame): void;
   readonly socketCount: number;
+  readonly sockets: ReadonlySet<SignedInSocket>;
   /** Gives the function that takes the socket out again. */
   add(socket: SignedInSocket): () => void;
   /** Rises with each event that may end a session. A token checked before it rose must be checked again. */
@@ -55,6 +56,7 @@ export function createHub({ bus, rosters, log }: Core): Hub {
   }
 
   const hub: Hub = {
+    sockets,
     isConnected: (userId) => byUser.has(userId),
     connectedUserIds: (orgId) => usersByOrg.get(orgId) ?? [],
     send(userIds, frame) {
@@ -79,12 +81,18 @@ export function createHub({ bus, rosters, log }: Core): Hub {
   };
 
   /** Nothing is written to the changed users until it is known whether they were deactivated. */
-  async function followRoster({ orgId, version, userIds, structureChanged }: BusEvent<"roster.changed">): Promise<void> {
+  async function followRoster({
+    orgId,
+    version,
+    userIds,
+    structureChanged,
+  }: BusEvent<"roster.changed">): Promise<void> {
     const held = userIds.flatMap((userId) => byUser.get(userId) ?? []);
     const releases = held.map(({ connection }) => connection.hold());
     try {
       const { users } = await rosters.atLeast(orgId, version);
-      for (const socket of held) if (!users.get(socket.userId)?.active) close(socket, closeReasons.sessionEnded);
+      for (const socket of held)
+        if (!users.get(socket.userId)?.active) close(socket, closeReasons.sessionEnded);
       hub.send(structureChanged ? hub.connectedUserIds(orgId) : userIds, { type: "directory.changed" });
     } catch (error) {
       log.error({ err: error }, "roster could not be read");

@@ -24,6 +24,21 @@ describe("editing", () => {
     expect(JSON.stringify(socket.frames)).not.toContain("Start at 8");
   });
 
+  test("keeps a celebration within its own limit", async () => {
+    const { tom, omar, channelId, history } = await createChatCompany(held.server);
+    await tom.post("/awards", {
+      clientId: "award",
+      channelId,
+      recipientId: omar.id,
+      message: "Thanks",
+      amount: 5,
+    });
+    const [{ id }] = await history(tom);
+    expect(await refusal(tom, "PATCH", `/messages/${id}`, { body: "x".repeat(501) })).toBe(
+      "400 message_too_long",
+    );
+  });
+
   test("is refused for another's message, a deleted one and bad text", async () => {
     const { ada, tom, omar, say } = await createChatCompany(held.server);
     const path = `/messages/${await say(tom, "Mine")}`;

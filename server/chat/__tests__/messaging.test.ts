@@ -211,11 +211,11 @@ describe("history and catch-up", () => {
     ]);
   });
 
-  test("after a long absence, counts stop at 100 and catch-up starts again from the newest page", async () => {
-    const { omar, channelId, unread } = await withMessages(201);
-    expect(await unread(omar)).toBe(100);
+  test("after a long absence, counts stop at 1,000 and catch-up starts again from the newest page", async () => {
+    const { omar, channelId, unread } = await withMessages(1001);
+    expect(await unread(omar)).toBe(1000);
     const { channels } = await omar.post("/catch-up", { channels: [{ channelId, version: 0 }] });
     expect(channels).toMatchObject([{ outcome: "reset", nextCursor: expect.any(String) }]);
-    expect(channels[0].messages[0].body).toBe("200");
+    expect(channels[0].messages[0].body).toBe("1000");
   });
 });

@@ -1,7 +1,6 @@
 import { foldText } from "@business-messaging/contract";
 import type { Caller } from "../../http/route";
 import type { Conversation } from "../conversations";
-import { departmentsOf } from "../visibility";
 
 export interface SearchTerms {
   /** All must be in a message. */
@@ -64,7 +63,7 @@ export function scopesOfConversation({ id, orgId, kind, firstUserId, secondUserI
 
 export function scopesOfSearcher({ user, roster }: Caller, channelId?: string): string[] {
   if (channelId) return [scope(channelId)];
-  const worksOnTickets = user.isAdmin || departmentsOf(roster, user).length > 0;
+  const worksOnTickets = user.isAdmin || roster.departmentsOf(user).length > 0;
   return [
     user.id,
     ...(worksOnTickets ? [user.orgId] : []),
