@@ -25,7 +25,7 @@ test("a field of the wrong shape is named", async () => {
 
 test("an overlong list is refused before it is checked, and a route's room for a file is none for JSON", async () => {
   const { ada } = await createOrganization(server);
-  expect(await ada.request("POST", "/catch-up", { channels: Array(50_000).fill({}) })).toMatchObject({
+  expect(await ada.request("POST", "/catch-up", { channels: Array(5000).fill({}) })).toMatchObject({
     status: 400,
     body: { code: "bad_request", field: "channels" },
   });

@@ -4,6 +4,7 @@ import type { PushGateway } from "../notifications/push-gateway";
 import { hour } from "../platform/clock";
 import { OperatorError } from "../platform/operator-error";
 import { repeat, type RepeatingJob } from "../platform/repeat";
+import type { Hub } from "../realtime/hub";
 import { forgetOldAttempts } from "./attempts";
 import { CodeMail } from "./code-mail";
 import { cancelCodes } from "./codes";
@@ -15,7 +16,7 @@ import { Sessions } from "./sessions";
 import { issueSetupToken } from "./setup-tokens";
 import { findAccount } from "./sign-in";
 
-const saveUsesEveryMs = 10_000;
+const keepUpEveryMs = 30_000;
 
 export interface Auth {
   authenticate(token: string): Promise<SessionCaller | null>;
@@ -25,10 +26,12 @@ export interface Auth {
   issueSetupToken(): Promise<string | null>;
   /** For the command line: sets a password, lifts the lock and ends the user's sessions. */
   resetPassword(email: string, password: string): Promise<void>;
+  /** Saves when sessions were last used, and closes sockets that have outlived theirs. A running server does it by itself. */
+  keepSessionsCurrent(): Promise<void>;
   credentials: Credentials;
 }
 
-export function createAuth(core: Core, { push }: { push: PushGateway }): Auth & Subject {
+export function createAuth(core: Core, { hub, push }: { hub: Hub; push: PushGateway }): Auth & Subject {
   const sessions = new Sessions(core);
   const credentials = new Credentials(core, sessions, push);
   const codeMail = new CodeMail(core);
@@ -43,8 +46,13 @@ export function createAuth(core: Core, { push }: { push: PushGateway }): Auth & 
     }
   });
 
-  async function forgetWhatExpired(): Promise<void> {
+  async function keepSessionsCurrent(): Promise<void> {
+    await sessions.followSockets(hub.sockets);
     await sessions.saveUses();
+  }
+
+  async function forgetWhatExpired(): Promise<void> {
+    await keepSessionsCurrent();
     await core.transact(async (tx) => {
       await sessions.endIdle(tx);
       await forgetOldAttempts(tx.db, core.clock.now());
@@ -55,6 +63,7 @@ export function createAuth(core: Core, { push }: { push: PushGateway }): Auth & 
   return {
     routes: authRoutes(core, sessions, credentials, codeMail),
     credentials,
+    keepSessionsCurrent,
     authenticate: (token) => sessions.authenticate(token),
     openSession: (userId) => core.transact((tx) => sessions.open(tx, userId)),
     issueSetupToken: () => core.transact(issueSetupToken),
@@ -68,7 +77,7 @@ export function createAuth(core: Core, { push }: { push: PushGateway }): Auth & 
     },
     start() {
       jobs = [
-        repeat(core.log, "save session uses", saveUsesEveryMs, () => sessions.saveUses()),
+        repeat(core.log, "save session uses", keepUpEveryMs, keepSessionsCurrent),
         repeat(core.log, "forget expired sign-ins", hour, forgetWhatExpired),
       ];
     },

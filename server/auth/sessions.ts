@@ -3,8 +3,9 @@ import { rowsPerStatement, toFlag } from "../db/columns";
 import type { Transaction } from "../db/transaction";
 import type { SessionCaller } from "../http/route";
 import { day, minute } from "../platform/clock";
-import { chunked } from "../platform/collections";
+import { byId } from "../platform/collections";
 import { newId } from "../platform/ids";
+import { inSlices } from "../platform/slices";
 import { digest, newToken } from "./secrets";
 
 const idleLimit = 90 * day;
@@ -52,8 +53,31 @@ export class Sessions {
     return { user, roster, sessionId: session.id };
   }
 
+  /**
+   * An open socket makes no requests, yet it is a use of its session. This also finds sessions that ended unheard, as when
+   * the command line resets a password in a SQLite file.
+   */
+  async followSockets(sockets: Iterable<{ sessionId: string }>): Promise<void> {
+    const { db, bus, clock } = this.core;
+    const open = new Set(Array.from(sockets, ({ sessionId }) => sessionId));
+    for await (const ids of inSlices([...open], rowsPerStatement)) {
+      const sessions = byId(
+        await db
+          .selectFrom("sessions")
+          .select(["id", "userId", "lastUsedAt"])
+          .where("id", "in", ids)
+          .execute(),
+      );
+      const at = clock.now();
+      for (const { id, userId, lastUsedAt } of sessions.values())
+        if (at - lastUsedAt > lastUsePrecision) this.unsavedUses.set(id, { userId, at });
+      const sessionIds = ids.filter((id) => !sessions.has(id));
+      if (sessionIds.length > 0) bus.deliver([{ type: "sessions.ended", sessionIds }]);
+    }
+  }
+
   async saveUses(): Promise<void> {
-    for (const uses of chunked([...this.unsavedUses], rowsPerStatement)) {
+    for await (const uses of inSlices([...this.unsavedUses], rowsPerStatement)) {
       const sessionIds = uses.map(([sessionId]) => sessionId);
       const userIds = uses.map(([, use]) => use.userId);
       const at = Math.max(...uses.map(([, use]) => use.at));

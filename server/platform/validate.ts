@@ -4,20 +4,23 @@ import { Refusal } from "./refusal";
 const maxNesting = 8;
 /** Room for a channel's three lists at their longest. */
 const maxValues = 4 * fieldLimits.idsInList;
+/** These cost the most to check, and the longest list of them is a catch-up's 200. */
+const maxObjects = 1000;
 
 /**
  * PostgreSQL cannot store a NUL, and nothing that people send nests deeply. yup casts every item of a list before it looks
  * at the list's length, which would hold up the server for seconds, so the values are counted here first.
  */
 function screen(input: unknown): void {
-  let count = 0;
+  let [count, objectCount] = [0, 0];
   function visit(value: unknown, field: string, depth: number): void {
     if (depth > maxNesting || (typeof value === "string" && value.includes("\0")))
       throw new Refusal("invalid", { field });
     if (typeof value !== "object" || value === null) return;
     const keys = Array.isArray(value) ? null : Object.keys(value);
     count += (keys ?? (value as unknown[])).length;
-    if (count > maxValues) throw new Refusal("bad_request", { field, cause: "it holds too many values" });
+    if (count > maxValues || ++objectCount > maxObjects)
+      throw new Refusal("bad_request", { field, cause: "it holds too many values" });
     Object.values(value).forEach((inner, index) => visit(inner, field || (keys?.[index] ?? ""), depth + 1));
   }
   visit(input, "", 0);

@@ -1,5 +1,12 @@
 import fc from "fast-check";
-import { createOrganization, eventually, postgresUrl, TestClient, testPassword, TestServer } from "../../__tests__/support";
+import {
+  createOrganization,
+  eventually,
+  postgresUrl,
+  TestClient,
+  testPassword,
+  TestServer,
+} from "../../__tests__/support";
 import { day, minute } from "../../platform/clock";
 import { logAttempt } from "../attempts";
 import { afterFailure } from "../lockout";
@@ -58,14 +65,21 @@ describe("signing in with a password", () => {
     await transact(async (tx) => {
       for (let index = 0; index < 205; index++) await logAttempt(tx.db, { ...attempt, at: start + index });
     });
-    const kept = await db.selectFrom("signInAttempts").select("at").where("userId", "=", tom.id).orderBy("at").execute();
+    const kept = await db
+      .selectFrom("signInAttempts")
+      .select("at")
+      .where("userId", "=", tom.id)
+      .orderBy("at")
+      .execute();
     expect([kept.length, kept[0].at]).toEqual([200, start + 5]);
   });
 
   test("lets fifty phones at one address in under the default limits", async () => {
     const store = await TestServer.start({ env: { RATE_LIMIT_FACTOR: undefined } });
     const { ada: admin } = await createOrganization(store);
-    const answers = await Promise.all(Array.from({ length: 50 }, () => logIn(admin.email, testPassword, store)));
+    const answers = await Promise.all(
+      Array.from({ length: 50 }, () => logIn(admin.email, testPassword, store)),
+    );
     await store.close();
     expect(new Set(answers.map(({ status }) => status))).toEqual(new Set([200]));
   });
@@ -103,10 +117,15 @@ describe("the lockout", () => {
   test("judges only five of many simultaneous attempts, on any number of nodes", async () => {
     const nodes = postgresUrl ? [server, await TestServer.start({ beside: server })] : [server];
     const answers = await Promise.all(
-      Array.from({ length: 16 }, (_, index) => logIn(tom.email, `wrong ${index}`, nodes[index % nodes.length])),
+      Array.from({ length: 16 }, (_, index) =>
+        logIn(tom.email, `wrong ${index}`, nodes[index % nodes.length]),
+      ),
     );
     await nodes[1]?.close();
-    expect(answers.map(({ status }) => status).sort()).toEqual([...Array(5).fill(401), ...Array(11).fill(423)]);
+    expect(answers.map(({ status }) => status).sort()).toEqual([
+      ...Array(5).fill(401),
+      ...Array(11).fill(423),
+    ]);
   });
 
   test("never lets more than five failures be judged in any 15 minutes", () => {
@@ -130,11 +149,26 @@ describe("the lockout", () => {
 });
 
 describe("a session", () => {
+  test("counts as used while its socket is open, which closes even if its end was not announced", async () => {
+    const { core, subjects } = server.app;
+    const socket = await tom.connect();
+    server.clock.advance(day);
+    await subjects.auth.keepSessionsCurrent();
+    const { lastSeenAt } = await ada.get(`/admin/users/${tom.id}/account`);
+    expect(server.clock.now() - Date.parse(lastSeenAt)).toBeLessThan(5 * minute);
+
+    await core.db.deleteFrom("sessions").where("userId", "=", tom.id).execute();
+    await subjects.auth.keepSessionsCurrent();
+    expect(await socket.closed).toBe(4401);
+  });
+
   test("costs one query to check", async () => {
     await tom.get("/me");
     server.queries.length = 0;
     await server.app.subjects.auth.authenticate(tom.token);
-    expect(server.queries.filter((sql) => /^select .*"(sessions|users|organizations)"/.test(sql))).toHaveLength(1);
+    expect(
+      server.queries.filter((sql) => /^select .*"(sessions|users|organizations)"/.test(sql)),
+    ).toHaveLength(1);
   });
 
   test("ends with its socket on signing out, and leaves the user's other ones", async () => {
@@ -175,7 +209,9 @@ describe("a new password", () => {
   test("needs the current one, and ends the user's other sessions", async () => {
     const other = new TestClient(server, await server.app.subjects.auth.openSession(tom.id));
     for (const currentPassword of [undefined, "not the password"])
-      expect((await tom.request("PUT", "/me/password", { currentPassword, password })).body.code).toBe("wrong_password");
+      expect((await tom.request("PUT", "/me/password", { currentPassword, password })).body.code).toBe(
+        "wrong_password",
+      );
     await tom.put("/me/password", { currentPassword: testPassword, password });
     expect([await statusOfMe(tom), await statusOfMe(other)]).toEqual([200, 401]);
     expect((await logIn(tom.email, testPassword)).status).toBe(401);
@@ -186,7 +222,9 @@ describe("a new password", () => {
     await ada.patch(`/admin/users/${tom.id}`, { password });
     expect(await statusOfMe(tom)).toBe(401);
     const again = new TestClient(server, (await logIn(tom.email, password)).body.token);
-    expect((await again.get("/notifications")).items).toMatchObject([{ kind: "account.password_set", actorName: "Ada" }]);
+    expect((await again.get("/notifications")).items).toMatchObject([
+      { kind: "account.password_set", actorName: "Ada" },
+    ]);
     const { adminActions } = await ada.get(`/admin/users/${tom.id}/account`);
     expect(adminActions).toMatchObject(Array(2).fill({ action: "password_set", adminName: "Ada" }));
   });
@@ -195,6 +233,8 @@ describe("a new password", () => {
     await fail(5, ada.email);
     await server.app.subjects.auth.resetPassword(ada.email, password);
     expect([await statusOfMe(ada), (await logIn(ada.email, password)).status]).toEqual([401, 200]);
-    await expect(server.app.subjects.auth.resetPassword("nobody@example.com", password)).rejects.toThrow("Nobody has");
+    await expect(server.app.subjects.auth.resetPassword("nobody@example.com", password)).rejects.toThrow(
+      "Nobody has",
+    );
   });
 });
