@@ -76,9 +76,14 @@ export function RecordRow<Item>({
     ))
   ) : (
     <View style={styles.stacked}>
-      <Text variant="subtitle">{title.text(item)}</Text>
+      <Row wrap style={styles.titleLine}>
+        <Text variant="subtitle" style={styles.title}>
+          {title.text(item)}
+        </Text>
+        {pill && <Pill {...pill} />}
+      </Row>
       {details ? (
-        <Text color="muted" numberOfLines={2}>
+        <Text color="muted" numberOfLines={3}>
           {details}
         </Text>
       ) : null}
@@ -90,9 +95,7 @@ export function RecordRow<Item>({
       <Row gap={space.md} style={styles.row}>
         {leading && <View style={styles.leading}>{leading(item)}</View>}
         {cells}
-        {(isWide ? status : pill) && (
-          <Row style={isWide ? styles.statusCell : styles.status}>{pill && <Pill {...pill} />}</Row>
-        )}
+        {isWide && status && <Row style={styles.statusCell}>{pill && <Pill {...pill} />}</Row>}
         <View style={styles.chevron}>{onPress && <Icon name="chevron-forward" size={18} />}</View>
       </Row>
     </Card>
@@ -105,7 +108,8 @@ const styles = StyleSheet.create({
   row: { minHeight: 56, paddingHorizontal: space.lg, paddingVertical: 10 },
   leading: { minWidth: 40 },
   stacked: { flex: 1 },
-  status: { maxWidth: "40%" },
+  titleLine: { rowGap: 0 },
+  title: { flexShrink: 1 },
   statusCell: { width: 120, justifyContent: "flex-end" },
   chevron: { width: 18 },
 });

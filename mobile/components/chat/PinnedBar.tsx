@@ -22,7 +22,7 @@ export function PinnedBar({ messages }: { messages: readonly Message[] }): React
       <Touchable accessibilityHint={t("message.goTo")} onPress={() => jumpTo(message.id)} style={styles.link}>
         <Icon name="megaphone" color="accent" />
         <View style={styles.words}>
-          <Text variant="caption" color="accent" numberOfLines={1} style={styles.title}>
+          <Text variant="caption" color="accent" numberOfLines={2} style={styles.title}>
             {messages.length > 1
               ? t("confirmation.waiting", { count: messages.length })
               : t("confirmation.askedBy", { name: message.senderName })}

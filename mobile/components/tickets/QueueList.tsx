@@ -1,8 +1,23 @@
-import { queueFilters, queueSorts, ticketLimits, type QueueFilter, type QueueSort } from "@business-messaging/contract";
+import {
+  queueFilters,
+  queueSorts,
+  ticketLimits,
+  type QueueFilter,
+  type QueueSort,
+} from "@business-messaging/contract";
 import { useState, type ComponentProps, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Chip, FilterChips, Picker, QueryList, Row, SearchBox, withPlainDigits, type EmptyState } from "@/components/ui";
+import {
+  Chip,
+  FilterChips,
+  Picker,
+  QueryList,
+  Row,
+  SearchBox,
+  withPlainDigits,
+  type EmptyState,
+} from "@/components/ui";
 import { space } from "@/core/theme";
 import { useDebounced } from "@/hooks/useDebounced";
 import { useTicketList } from "@/hooks/useTicketList";
@@ -17,7 +32,12 @@ type Shown = QueueFilter | (typeof finished)[number];
 export function useCountLabel(): (label: string, count?: number) => string {
   const { t } = useTranslation("tickets");
   return (label, count) =>
-    count ? t("list.withCount", { label, number: count < ticketLimits.count ? count : `${ticketLimits.count - 1}+` }) : label;
+    count
+      ? t("list.withCount", {
+          label,
+          number: count < ticketLimits.count ? count : `${ticketLimits.count - 1}+`,
+        })
+      : label;
 }
 
 function listingOf(shown: Shown, sort: QueueSort, number: number): TicketListing {
@@ -27,7 +47,13 @@ function listingOf(shown: Shown, sort: QueueSort, number: number): TicketListing
 }
 
 /** What the member works on: their departments' tickets and, for an admin, the admins' queue. Or one department's. */
-export function QueueList({ header, departmentId }: { header?: ReactNode; departmentId?: string }): ReactNode {
+export function QueueList({
+  header,
+  departmentId,
+}: {
+  header?: ReactNode;
+  departmentId?: string;
+}): ReactNode {
   const { t } = useTranslation(["tickets", "common"]);
   const withCount = useCountLabel();
   const counts = useAppSelector((state) => (departmentId ? null : selectTicketCounts(state)?.queue));
@@ -39,12 +65,19 @@ export function QueueList({ header, departmentId }: { header?: ReactNode; depart
   const list = useTicketList({ ...listingOf(shown, sort, number), departmentId });
 
   const filters = [
-    ...queueFilters.map((value) => ({ value, label: withCount(t(`list.filters.${value}`), counts?.[value]) })),
+    ...queueFilters.map((value) => ({
+      value,
+      label: withCount(t(`list.filters.${value}`), counts?.[value]),
+    })),
     ...finished.map((value) => ({ value, label: t(`status.${value}`) })),
   ];
   const empty: ComponentProps<typeof EmptyState> =
     number || shown !== "all"
-      ? { icon: "filter-outline", title: t("list.noMatches"), hint: t(number ? "list.noSuchNumber" : "list.noMatchesHint") }
+      ? {
+          icon: "filter-outline",
+          title: t("list.noMatches"),
+          hint: t(number ? "list.noSuchNumber" : "list.noMatchesHint"),
+        }
       : { icon: "checkmark-done-outline", title: t("list.queueEmpty"), hint: t("list.queueEmptyHint") };
 
   return (
@@ -58,10 +91,11 @@ export function QueueList({ header, departmentId }: { header?: ReactNode; depart
           <>
             {header}
             <View style={styles.tools}>
-              <Row>
+              <Row wrap>
                 <View style={styles.find}>
                   <SearchBox
-                    label={t("list.find")} inputMode="numeric"
+                    label={t("list.find")}
+                    inputMode="numeric"
                     value={typed}
                     onChangeText={(text) => setTyped(withPlainDigits(text).replace(/\D/g, "").slice(0, 9))}
                   />
@@ -69,12 +103,16 @@ export function QueueList({ header, departmentId }: { header?: ReactNode; depart
                 <Chip
                   icon="swap-vertical"
                   label={t(`list.sorts.${sort}`)}
-                  aria-label={t("common:labelWithValue", { label: t("list.sort"), value: t(`list.sorts.${sort}`) })}
+                  aria-label={t("common:labelWithValue", {
+                    label: t("list.sort"),
+                    value: t(`list.sorts.${sort}`),
+                  })}
                   onPress={() => setSorting(true)}
-                  style={styles.sort}
                 />
               </Row>
-              {!number && <FilterChips label={t("list.filter")} options={filters} value={shown} onChange={setShown} />}
+              {!number && (
+                <FilterChips label={t("list.filter")} options={filters} value={shown} onChange={setShown} />
+              )}
             </View>
           </>
         }
@@ -91,4 +129,4 @@ export function QueueList({ header, departmentId }: { header?: ReactNode; depart
   );
 }
 
-const styles = StyleSheet.create({ tools: { gap: space.sm }, find: { flex: 1 }, sort: { maxWidth: "50%" } });
+const styles = StyleSheet.create({ tools: { gap: space.sm }, find: { flex: 1, minWidth: 190 } });

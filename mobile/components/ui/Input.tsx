@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, View, type TextInputProps } from "react-native";
+import { Platform, TextInput, View, type TextInputProps } from "react-native";
 import { directionOf, useDirection } from "@/core/i18n";
 import { controlHeight, makeStyles, radius, space, useTheme } from "@/core/theme";
 import { IconButton } from "./Button";
@@ -71,6 +71,8 @@ export function InputBox({
         placeholderTextColor={colors.muted}
         keyboardAppearance={dark ? "dark" : "light"}
         aria-invalid={invalid}
+        // A browser takes an empty box, and so its placeholder, for left to right.
+        {...(Platform.OS === "web" && !props.value && { dir: layout })}
         {...props}
         onFocus={(event) => {
           setFocused(true);

@@ -1,11 +1,11 @@
-import type { ReactNode } from "react";
+import { Children, type ReactNode } from "react";
 import {
   Platform,
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
 } from "react-native";
-import { directionOf, useDirection, type Direction } from "@/core/i18n";
+import { directionOf, hasRightToLeftLetter, useDirection, type Direction } from "@/core/i18n";
 import { typeScale, useTheme, type ColorName, type TextVariant } from "@/core/theme";
 
 export interface TextProps extends NativeTextProps {
@@ -35,6 +35,10 @@ export function Text({
   const { colors } = useTheme();
   const layout = useDirection();
   const direction = directionFrom === undefined ? layout : directionOf(directionFrom);
+  // Left to itself, an Arabic line that opens with a Latin name would be ordered left to right.
+  const statesDirection =
+    directionFrom !== undefined ||
+    (layout === "rtl" && hasRightToLeftLetter(Children.toArray(props.children).join()));
   const alignment: TextStyle =
     align === "center"
       ? { textAlign: "center" }
@@ -46,7 +50,7 @@ export function Text({
         typeScale[variant],
         { color: colors[color] },
         alignment,
-        directionFrom !== undefined && { writingDirection: direction },
+        statesDirection && { writingDirection: direction },
         // Spacing letters apart breaks the joins of Arabic script.
         layout === "rtl" && { letterSpacing: 0 },
         style,

@@ -5,12 +5,17 @@ import { searchPeople } from "@/services/directory";
 interface NamedRecord {
   id: string;
   name: string;
+  localName?: string;
 }
 
-/** Admins see names as they were typed, not their translations, since those are what they edit and import. */
+/** Admins see names as typed, since those are what they edit and import, over their translations. */
 export function optionsOf(records: readonly NamedRecord[] = []): Option[] {
   return records
-    .map(({ id, name }) => ({ value: id, label: name }))
+    .map(({ id, name, localName }) => ({
+      value: id,
+      label: name,
+      description: localName === name ? undefined : localName,
+    }))
     .sort((one, other) => one.label.localeCompare(other.label));
 }
 

@@ -11,8 +11,12 @@ export function useDirection(): Direction {
 
 const rightToLeftLetter = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
+export function hasRightToLeftLetter(text: string): boolean {
+  return rightToLeftLetter.test(text);
+}
+
 /** The direction of a piece of text, by its first letter outside mentions and links. */
 export function directionOf(text: string): Direction {
   const [firstLetter = ""] = /\p{L}/u.exec(text.replace(/(@|https?:\/\/)\S+/g, "")) ?? [];
-  return rightToLeftLetter.test(firstLetter) ? "rtl" : "ltr";
+  return hasRightToLeftLetter(firstLetter) ? "rtl" : "ltr";
 }

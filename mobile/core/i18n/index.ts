@@ -1,4 +1,4 @@
-export { directionOf, useDirection, type Direction } from "./direction";
+export { directionOf, hasRightToLeftLetter, useDirection, type Direction } from "./direction";
 export { errorText } from "./error-text";
 export { currentFormats, useFormat, type Formats } from "./format";
 export { i18n } from "./instance";

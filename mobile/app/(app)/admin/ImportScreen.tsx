@@ -18,22 +18,32 @@ import {
   toast,
   toastError,
 } from "@/components/ui";
-import { errorText } from "@/core/i18n";
+import { errorText, languageName } from "@/core/i18n";
 import { replace } from "@/core/navigation";
+import { useDirectory } from "@/hooks/useDirectory";
 import { useStaffImport, type ImportAttempt } from "@/hooks/useStaffImport";
 import { ApiError } from "@/services/api";
 import { pickStaffFile } from "@/services/staff-import";
 
-/** A file's contents, so the same in every language. */
-const example = [
-  "name,email,roles,location,department,language",
-  "Ana Example,ana@example.com,Cook; Cashier,Downtown,,Spanish",
-  "Sam Example,sam@example.com,Agent,,IT,en",
-].join("\n");
+/** A header in the admin's language, which the server reads too, over a row with the company's own names. */
+function useExampleFile(): string {
+  const { t, i18n } = useTranslation("admin");
+  const { roles = [], locations = [], departments = [] } = useDirectory() ?? {};
+  const cells = [
+    [t("import.fields.name"), "Ana"],
+    [t("users.email"), "ana@example.com"],
+    [t("import.fields.roles"), roles[0]?.name],
+    [t("import.fields.location"), locations[0]?.name],
+    [t("import.fields.department"), departments[0]?.name],
+    [t("import.fields.language"), languageName(i18n.language)],
+  ];
+  return [0, 1].map((row) => cells.map((column) => column[row]).join(",")).join("\n");
+}
 
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation("admin");
   const [attempt, send] = useStaffImport();
+  const example = useExampleFile();
 
   async function choose(): Promise<void> {
     try {

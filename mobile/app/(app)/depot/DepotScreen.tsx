@@ -9,7 +9,7 @@ import { ItemPicture } from "@/components/depot/ItemPicture";
 import { Stock } from "@/components/depot/Stock";
 import { Button, Card, IconButton, QueryList, Row, Text, Touchable } from "@/components/ui";
 import { navigate } from "@/core/navigation";
-import { radius, space, useLayout } from "@/core/theme";
+import { breakpoints, radius, space, useLayout } from "@/core/theme";
 import { useRefetchOnFocus } from "@/hooks/useRefetchOnFocus";
 import { useItemsInfiniteQuery } from "@/services/depot";
 import { selectCartCount } from "@/store/cart";
@@ -45,6 +45,12 @@ export function DepotScreen(): ReactNode {
   useRefetchOnFocus(items.refetch);
   const cartCount = useAppSelector(selectCartCount);
   const columns = columnSteps.filter((step) => width >= step).length;
+  const orders = {
+    variant: "secondary",
+    icon: "receipt-outline",
+    label: t("orders.title"),
+    onPress: () => navigate("Orders"),
+  } as const;
   return (
     <QueryList
       key={columns}
@@ -55,13 +61,7 @@ export function DepotScreen(): ReactNode {
       header={
         <Row wrap>
           <Balance />
-          <Button
-            compact
-            variant="secondary"
-            icon="receipt-outline"
-            label={t("orders.title")}
-            onPress={() => navigate("Orders")}
-          />
+          {width < breakpoints.narrow ? <IconButton {...orders} /> : <Button compact {...orders} />}
           <IconButton
             variant="soft"
             icon="cart-outline"

@@ -19,8 +19,8 @@ export function TicketsScreen(): ReactNode {
   const newRequest = { icon: "add", label: t("form.title"), onPress: () => navigate("NewRequest") } as const;
 
   const header = (
-    <Row gap={space.md}>
-      <View style={styles.grows}>
+    <Row wrap gap={space.md}>
+      <View style={hasQueue ? styles.grows : styles.heading}>
         {hasQueue ? (
           <Segments
             label={t("list.view")}
@@ -37,10 +37,14 @@ export function TicketsScreen(): ReactNode {
           </Text>
         )}
       </View>
-      {hasQueue && !isWide ? <IconButton variant="primary" {...newRequest} /> : <Button compact {...newRequest} />}
+      {hasQueue && !isWide ? (
+        <IconButton variant="primary" {...newRequest} />
+      ) : (
+        <Button compact {...newRequest} />
+      )}
     </Row>
   );
   return hasQueue && view === "queue" ? <QueueList header={header} /> : <RequestList header={header} />;
 }
 
-const styles = StyleSheet.create({ grows: { flex: 1 } });
+const styles = StyleSheet.create({ grows: { flex: 1 }, heading: { flexGrow: 1, maxWidth: "100%" } });

@@ -39,7 +39,7 @@ export function Suggestions({ suggestions, active, onPick }: SuggestionsProps): 
                 {suggestion.title}
               </Text>
               {suggestion.detail ? (
-                <Text variant="caption" color="muted" numberOfLines={1}>
+                <Text variant="caption" color="muted" numberOfLines={2}>
                   {suggestion.detail}
                 </Text>
               ) : null}
