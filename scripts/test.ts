@@ -1,5 +1,5 @@
 import { spawnSync } from "node:child_process";
-import { mkdirSync, readFileSync, rmSync } from "node:fs";
+import { existsSync, mkdirSync, readFileSync, rmSync } from "node:fs";
 import path from "node:path";
 import { startPostgres } from "./support/postgres";
 import { findChromium, findPostgresProgram, findProgram } from "./support/programs";
@@ -20,6 +20,7 @@ interface PlaywrightSuite {
 }
 
 const reportFile = path.resolve(".cache/test-report.json");
+const withoutDatabase = "/contract/|/translation/(apertium|engine|models|text)/";
 const outcomes: Outcome[] = [];
 const missing: string[] = [];
 
@@ -40,14 +41,10 @@ function runSuite<Report>(
     stdio: "inherit",
     env: { ...process.env, MODELS_URL: "off", ...env },
   });
-  let results: Outcome[] = [];
-  try {
-    results = read(JSON.parse(readFileSync(reportFile, "utf8")));
-  } finally {
-    if (status !== 0 && !results.some((result) => result.status === "failed"))
-      results.push({ name: "the run itself", status: "failed" });
-    outcomes.push(...results.map((result) => ({ ...result, name: `${title}: ${result.name}` })));
-  }
+  const results = existsSync(reportFile) ? read(JSON.parse(readFileSync(reportFile, "utf8"))) : [];
+  if (status !== 0 && !results.some((result) => result.status === "failed"))
+    results.push({ name: "the run itself", status: "failed" });
+  outcomes.push(...results.map((result) => ({ ...result, name: `${title}: ${result.name}` })));
 }
 
 function runJest(title: string, options: string[], env: Environment = {}): void {
@@ -107,9 +104,12 @@ async function main(): Promise<void> {
 
   runJest("Server on SQLite", [], { ...env, TEST_DATABASE_URL: "" });
   if (hasPostgres) {
-    const postgres = await startPostgres();
+    const postgres = await startPostgres({ waitsForDisk: false });
     try {
-      runJest("Server on PostgreSQL", [], { ...env, TEST_DATABASE_URL: postgres.url });
+      runJest("Server on PostgreSQL", [`--testPathIgnorePatterns=${withoutDatabase}`], {
+        ...env,
+        TEST_DATABASE_URL: postgres.url,
+      });
     } finally {
       postgres.remove();
     }

@@ -15,8 +15,8 @@ export interface ThrowawayPostgres {
   remove(): void;
 }
 
-/** A real PostgreSQL on loopback, with its default durability, in a temporary folder. */
-export async function startPostgres(): Promise<ThrowawayPostgres> {
+/** A real PostgreSQL on loopback, in a temporary folder. Tests need not wait for the disk; benchmarks must. */
+export async function startPostgres({ waitsForDisk = true } = {}): Promise<ThrowawayPostgres> {
   const folder = mkdtempSync(path.join(tmpdir(), "messaging-postgres-"));
   // PostgreSQL refuses to run as root.
   const idOf = (flag: string): number => Number(execFileSync("id", [flag, "postgres"]));
@@ -30,7 +30,7 @@ export async function startPostgres(): Promise<ThrowawayPostgres> {
     });
 
   const port = await freePort();
-  const settings = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c max_connections=300`;
+  const settings = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c max_connections=300 -c fsync=${waitsForDisk}`;
   const start = (): void => run("pg_ctl", "-o", settings, "-l", path.join(folder, "log"), "-w", "start");
   run("initdb", "--auth=trust", "--username=postgres", "--encoding=UTF8", "--locale=C", "--no-sync");
   start();
