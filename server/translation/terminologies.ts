@@ -39,6 +39,7 @@ interface Glossary {
 /** Keeps each organization's glossary in memory, and indexes it with the roster's names. */
 export class Terminologies {
   private readonly glossaries = new Map<string, Glossary>();
+  private readonly names = new Map<string, NameIndex>();
 
   constructor(private readonly core: Core) {
     core.bus.on("glossary.changed", ({ orgId }) => void this.glossaries.delete(orgId));
@@ -50,12 +51,31 @@ export class Terminologies {
       this.core.rosters.atLeast(orgId, 0),
       this.glossaryOf(orgId).loaded,
     ]);
-    return index(roster, entries);
+    return this.index(roster, entries);
   }
 
   /** With no query, and so with no glossary until a translation has loaded it. */
   atHand(roster: Roster): Terminology {
-    return index(roster, this.glossaries.get(roster.organization.id)?.entries ?? noEntries);
+    return this.index(roster, this.glossaries.get(roster.organization.id)?.entries ?? noEntries);
+  }
+
+  private index(roster: Roster, entries: GlossaryEntry[]): Terminology {
+    const byGlossary = roster.memo(Terminology, () => new WeakMap<GlossaryEntry[], Terminology>());
+    let terminology = byGlossary.get(entries);
+    if (!terminology) {
+      const names = roster.memo(NameIndex, () => this.indexNames(roster));
+      const places = [...roster.structure.locations.values()].map(({ name }) => name);
+      terminology = new Terminology(roster.organization.id, entries, names, places);
+      byGlossary.set(entries, terminology);
+    }
+    return terminology;
+  }
+
+  private indexNames({ organization, users }: Roster): NameIndex {
+    const people = [...users.values()].map((user) => user.displayName);
+    const names = this.names.get(organization.id)?.updatedFor(people) ?? new NameIndex(people);
+    this.names.set(organization.id, names);
+    return names;
   }
 
   private glossaryOf(orgId: string): Glossary {
@@ -72,18 +92,3 @@ export class Terminologies {
 }
 
 const noEntries: GlossaryEntry[] = [];
-
-function index(roster: Roster, entries: GlossaryEntry[]): Terminology {
-  const byGlossary = roster.memo(Terminology, () => new WeakMap<GlossaryEntry[], Terminology>());
-  let terminology = byGlossary.get(entries);
-  if (!terminology) {
-    const names = roster.memo(
-      NameIndex,
-      () => new NameIndex([...roster.users.values()].map((user) => user.displayName)),
-    );
-    const places = [...roster.structure.locations.values()].map(({ name }) => name);
-    terminology = new Terminology(roster.organization.id, entries, names, places);
-    byGlossary.set(entries, terminology);
-  }
-  return terminology;
-}

@@ -22,21 +22,36 @@ export class NameIndex {
   private readonly fullNames = new PhraseIndex<true>();
   private readonly givenNames = new Set<string>();
   private readonly otherNames = new Set<string>();
+  private readonly people = new Set<string>();
 
   constructor(people: Iterable<string>) {
-    for (const name of people) {
-      const words = wordsOf(name);
-      if (words.every((word) => jobWords.has(foldWord(word)) || /^\d+$/.test(word))) continue;
-      if (words.length > 1) this.fullNames.add(name, true);
-      if (words.length > 2)
-        this.fullNames.add(`${words[0]} ${words[1]!.length > 3 ? words[1] : words.at(-1)}`, true);
-      if (words.length > 2) this.fullNames.add(`${words[0]} ${words.at(-1)}`, true);
-      words.forEach((word, position) => {
-        if (word.length < shortestLoneName || jobWords.has(foldWord(word))) return;
-        if (position > 0 && !startsWithCapital(word)) return;
-        (position === 0 ? this.givenNames : this.otherNames).add(foldWord(word));
-      });
+    for (const name of people) this.add(name);
+  }
+
+  /**
+   * The index of these people. Indexing ten thousand names takes over 100 ms, so this one is extended and used again
+   * unless many of its names are gone.
+   */
+  updatedFor(people: readonly string[]): NameIndex {
+    for (const name of people) this.add(name);
+    return this.people.size > people.length * 1.1 ? new NameIndex(people) : this;
+  }
+
+  private add(name: string): void {
+    if (this.people.has(name)) return;
+    this.people.add(name);
+    const words = wordsOf(name);
+    if (words.every((word) => jobWords.has(foldWord(word)) || /^\d+$/.test(word))) return;
+    if (words.length > 1) this.fullNames.add(name, true);
+    if (words.length > 2) {
+      this.fullNames.add(`${words[0]} ${words.at(-1)}`, true);
+      if (words[1]!.length > 3) this.fullNames.add(`${words[0]} ${words[1]}`, true);
     }
+    words.forEach((word, position) => {
+      if (word.length < shortestLoneName || jobWords.has(foldWord(word))) return;
+      if (position > 0 && !startsWithCapital(word)) return;
+      (position === 0 ? this.givenNames : this.otherNames).add(foldWord(word));
+    });
   }
 
   /** The position of the last word of a full name that starts at `first`. */
