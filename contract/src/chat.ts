@@ -136,8 +136,13 @@ export interface MemberPage extends Page<Person> {
   total: number;
 }
 
-/** GET /channels/:id/messages → MessagePage. `around` is a message id, which the page then has in its middle. */
-export const historyQuerySchema = pageQuerySchema.shape({ around: idField });
+/** GET /channels/:id/messages → MessagePage. */
+export const historyQuerySchema = pageQuerySchema.shape({
+  /** A message id, which the page then has in its middle. */
+  around: idField,
+  /** Milliseconds since 1970. The first message after that time is in the page's middle. */
+  aroundTime: yup.number().integer().min(0).max(8.64e15),
+});
 
 /** Always newest first. Pass either cursor as `cursor`: `nextCursor` leads to older messages. */
 export interface MessagePage extends Page<Message> {

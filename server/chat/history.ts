@@ -81,17 +81,20 @@ export async function readHistory(
   context: ChatContext,
   reader: Caller,
   channelId: string,
-  { cursor, limit, around }: PageQuery & { around?: string },
+  { cursor, limit, around, aroundTime }: PageQuery & { around?: string; aroundTime?: number },
 ): Promise<MessagePage> {
   const { access } = await openConversation(context.db, reader, channelId);
   const [direction, time] = readCursor(cursor, ["string", "number"]) ?? [];
+  const halves = { older: Math.floor(limit / 2), newer: Math.ceil(limit / 2) };
   let window = newestWindow(limit);
   if (time !== undefined) {
     window = direction === "newer" ? { time, older: 0, newer: limit } : { time, older: limit, newer: 0 };
   } else if (around) {
     const { row } = await requireVisible(context.db, reader, around);
     if (row.channelId !== channelId) throw new Refusal("not_found");
-    window = { time: row.createdAt, older: Math.floor(limit / 2), newer: Math.ceil(limit / 2) };
+    window = { time: row.createdAt, ...halves };
+  } else if (aroundTime !== undefined) {
+    window = { time: aroundTime + 1, ...halves };
   }
   return readPage(context, reader, access, window);
 }

@@ -188,6 +188,7 @@ describe("history and catch-up", () => {
     expect([numbersOn(newest), newest.newerCursor]).toEqual([[11, 10, 9, 8], null]);
     const around = await page(`around=${ids[5]}`);
     expect(numbersOn(around)).toEqual([6, 5, 4, 3]);
+    expect(await page(`aroundTime=${Date.parse(around.items[2].createdAt)}`)).toEqual(around);
     const older = await page(`cursor=${around.nextCursor}`);
     expect([numbersOn(older), older.nextCursor]).toEqual([[2, 1, 0], null]);
     expect(numbersOn(await page(`cursor=${older.newerCursor}`))).toEqual([6, 5, 4, 3]);
