@@ -113,6 +113,7 @@ const useStyles = makeStyles(({ colors }) => ({
   target: {
     minHeight: touchTarget,
     minWidth: touchTarget,
+    maxWidth: "100%",
     justifyContent: "center",
     borderRadius: radius.round,
   },
@@ -140,8 +141,11 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  // Each starts from its label's width, so that a long word is not cut in large text.
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: touchTarget,
     minHeight: touchTarget,
     flexDirection: "row",
     flexWrap: "wrap",
