@@ -16,12 +16,12 @@ const minuteWords: Record<string, Record<string, number>> = {
 const timeForms: Record<string, string[]> = {
   en: [
     "(?:a )?M past H",
-    "(?:a )?(?=quarter)M (?<to>to|till?) H",
+    "(?<=^|\\b(?:at|by|until|till?|around|it'?s) )(?:a )?(?=quarter)M (?<to>to|till?) H",
     "(?<=\\b(?:at|by|until|till?) )H (?=fifteen|thirty|forty)M",
   ],
   pt: [
     "(?<=^|(?:^| )(?:[àa]s|são|faltam|umas|chego|entro|saio|volto) )M (?<to>pras|para as) H(?! \\p{L}+s\\b)",
-    "(?<=(?:^| )(?:[àa]s|das|são) |(?=meio-dia))H e (?=meia|quinze|vinte|trinta)M(?! e | de [^m]| \\p{L}+s\\b)",
+    "(?<=(?:^| )(?:[àa]s|das|são) |(?=meio-dia))H e (?=meia|quinze|vinte|trinta)M(?! e | de [^m]| \\p{L}{2,}s\\b)",
   ],
   es: ["(?<=\\blas? )H (?:y (?=cuarto|media)|(?<to>menos) )M"],
 };
@@ -63,7 +63,7 @@ const weekdays: Record<string, Weekdays> = {
   en: {
     names: ["Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"],
     pattern: new RegExp(
-      String.raw`\b(?:tues|weds|thurs?|fri|(?<=\b(?:on|this|next|last|every|until|till?|off|see you) |\b${englishDay}(?: and | or | to |, |[-/]))${englishDay}|${englishDay}(?=[-/]${englishDay}\b))\b(?!['’])`,
+      String.raw`\b(?:tues|weds|thurs?|fri|(?<=\b(?:on|this|next|last|every|until|till?|off|see you) |\b${englishDay}(?: and | or | to |, |[-/]))${englishDay}|${englishDay}(?=(?: and | or |[-/])${englishDay}\b))\b(?!['’])`,
       "gi",
     ),
   },

@@ -8,6 +8,7 @@ test.each([
   ["en", "open mon-thurs", "open Monday-Thursday"],
   ["pt", "chego dez pras sete", "chego 6:50"],
   ["pt", "saio às oito e meia da noite", "saio às 8:30 da noite"],
+  ["pt", "das duas e meia às seis", "das 2:30 às seis"],
   ["pt", "meio-dia e meia", "12:30"],
   ["pt", "terça não, quarta sim", "terça-feira não, quarta-feira sim"],
   ["es", "a las tres menos cuarto", "a las 2:45"],
@@ -17,6 +18,7 @@ test.each([
 
 test.each([
   ["en", "from ten to six"],
+  ["en", "give a quarter to two kids"],
   ["en", "at seven thirty five"],
   ["en", "twenty five past six"],
   ["en", "he sat in the sun"],
