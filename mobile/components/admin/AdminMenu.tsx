@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Card, IconTile, Section, Text } from "@/components/ui";
 import { adminGroups, type AdminGroup, type AdminPages } from "@/core/admin/admin-page";
 import { navigate, type RouteName } from "@/core/navigation";
-import { radius, space, useLayout, type Tone } from "@/core/theme";
+import { breakpoints, radius, space, useLayout, type Tone } from "@/core/theme";
 
 const groupTones: Record<AdminGroup, Tone> = {
   people: "blue",
@@ -19,9 +19,9 @@ const largeText = 1.4;
 
 export function AdminMenu({ pages }: { pages: AdminPages }): ReactNode {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { isWide, width } = useLayout();
   const { fontScale } = useWindowDimensions();
-  const tilesInRow = (isWide ? 4 : 2) / (fontScale > largeText ? 2 : 1);
+  const tilesInRow = (isWide ? 4 : 2) / (fontScale > largeText || width < breakpoints.narrow ? 2 : 1);
 
   return adminGroups.map((group) => {
     const tiles = Object.entries(pages).flatMap(([name, { title, menu }]) =>
