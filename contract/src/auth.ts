@@ -95,7 +95,7 @@ export interface IssuedCode {
   expiresAt: IsoTime;
 }
 
-export type AccountAction = "code_issued" | "password_set";
+export type AccountAction = "code_issued" | "password_set" | "email_changed";
 
 /** GET /admin/users/:id/account */
 export interface AccountHistory extends UserCard {

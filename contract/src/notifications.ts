@@ -28,6 +28,7 @@ export const notificationKinds = [
   "order.updated",
   "account.code_issued",
   "account.password_set",
+  "account.email_changed",
 ] as const;
 export type NotificationKind = (typeof notificationKinds)[number];
 
@@ -91,6 +92,7 @@ const topicOfKind: Record<AnnouncementKind, NotificationTopic | null> = {
   "order.updated": "orders",
   "account.code_issued": null,
   "account.password_set": null,
+  "account.email_changed": null,
 };
 
 /** Times of day as `HH:mm`, in the organization's time zone. From `start` until just before `end`, which may be the next day. */

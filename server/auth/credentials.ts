@@ -75,6 +75,12 @@ export class Credentials {
     await this.logAndTell(tx, admin, [userId], "password_set");
   }
 
+  /** Codes are mailed to the address, so whoever changes it could sign in as the member. */
+  async noteNewEmail(tx: Transaction, admin: Caller, userId: string): Promise<void> {
+    await cancelCodes(tx.db, userId);
+    await this.logAndTell(tx, admin, [userId], "email_changed");
+  }
+
   /** Lifts their locks too, or the codes could not be used. */
   issueCodes(admin: Caller, members: readonly Member[], kind: CodeKind): Promise<IssuedCode[]> {
     return this.core.transact(async (tx) => {

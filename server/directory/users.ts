@@ -38,23 +38,23 @@ export function userRoutes(core: Core, { credentials }: Auth): Route[] {
     const passwordHash = password && (await hashPassword(password));
     const saved = await core.transact(async (tx) => {
       const now = core.clock.now();
-      const { after, result: id } = await core.rosters.change(
-        tx,
-        caller.user.orgId,
-        async (before, version) => {
-          const current = userId === null ? blankProfile(before, now) : found(before.users.get(userId));
-          await saveProfiles(tx.db, before, version, [
-            withKnownReferences(before, { ...current, ...fields }),
-          ]);
-          if (status) {
-            const deactivatedAt = status === "deactivated" ? now : null;
-            await tx.db.updateTable("users").set({ deactivatedAt }).where("id", "=", current.id).execute();
-            await unlock(tx.db, [current.id]);
-          }
-          return current.id;
-        },
-      );
+      const {
+        before,
+        after,
+        result: id,
+      } = await core.rosters.change(tx, caller.user.orgId, async (roster, version) => {
+        const current = userId === null ? blankProfile(roster, now) : found(roster.users.get(userId));
+        await saveProfiles(tx.db, roster, version, [withKnownReferences(roster, { ...current, ...fields })]);
+        if (status) {
+          const deactivatedAt = status === "deactivated" ? now : null;
+          await tx.db.updateTable("users").set({ deactivatedAt }).where("id", "=", current.id).execute();
+          await unlock(tx.db, [current.id]);
+        }
+        return current.id;
+      });
       if (after.activeAdmins.length === 0) throw new Refusal("last_admin");
+      if (userId !== null && before.users.get(id)?.email !== after.users.get(id)?.email)
+        await credentials.noteNewEmail(tx, caller, id);
       if (passwordHash && userId !== null) await credentials.setPasswordFor(tx, caller, id, passwordHash);
       else if (passwordHash) {
         // A new user learns the first password from the admin, so it is logged without a notification.

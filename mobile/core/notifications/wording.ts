@@ -36,6 +36,7 @@ const kinds: Record<AnnouncementKind, Look & { line: Line }> = {
   "order.updated": { icon: "bag-check", tone: "green", line: "orderChanged" },
   "account.code_issued": { icon: "key", tone: "neutral", line: "codeIssued" },
   "account.password_set": { icon: "key", tone: "neutral", line: "passwordSet" },
+  "account.email_changed": { icon: "mail", tone: "neutral", line: "emailChanged" },
 };
 
 /** For a kind that only a newer server knows. */

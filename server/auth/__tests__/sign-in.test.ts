@@ -229,6 +229,17 @@ describe("a new password", () => {
     expect(adminActions).toMatchObject(Array(2).fill({ action: "password_set", adminName: "Ada" }));
   });
 
+  test("can be got round by a new e-mail address, so that is logged and told as well", async () => {
+    await ada.patch(`/admin/users/${tom.id}`, { email: tom.email.toUpperCase() });
+    await ada.patch(`/admin/users/${tom.id}`, { email: `new.${tom.email}` });
+    expect((await tom.get("/notifications")).items).toMatchObject([
+      { kind: "account.email_changed", actorName: "Ada" },
+    ]);
+    expect((await ada.get(`/admin/users/${tom.id}/account`)).adminActions).toContainEqual(
+      expect.objectContaining({ action: "email_changed" }),
+    );
+  });
+
   test("from the command line lifts the lock", async () => {
     await fail(5, ada.email);
     await server.app.subjects.auth.resetPassword(ada.email, password);
