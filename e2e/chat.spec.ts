@@ -1,3 +1,4 @@
+import { raise, reply as answer } from "../server/tickets/__tests__/support";
 import { act, bubble, button, channelRow, composer, openChat, post, send, sheet } from "./chat-page";
 import { desktop, expect, screenshot, test } from "./support";
 
@@ -77,9 +78,47 @@ test("a conversation opens at the first unread message, and counts as read only 
   await expect(bubble(page, "Crate 40 is"), "a burst leaves the view at the end").toBeInViewport({
     ratio: 1,
   });
+  await expect.poll(unread).toBe(0);
   await page.setViewportSize(desktop.viewport);
   await expect(channelRow(page, "Everyone")).toBeVisible();
   await expect(bubble(page, "Crate 40 is")).toBeInViewport();
+});
+
+test("with many pages unread it still opens at the first, and so does a ticket's thread", async ({
+  company,
+  openApp,
+}) => {
+  const { omar, tom, ada, channel } = company;
+  const ids = await post(
+    omar,
+    channel.id,
+    Array.from({ length: 200 }, (_, index) => `Shelf ${index + 1} is done.`),
+  );
+  await tom.put(`/channels/${channel.id}/cursor`, { messageId: ids[39] });
+  const state = () => tom.get(`/channels/${channel.id}`);
+  const { lastReadAt } = await state();
+  const page = await openApp(tom, { path: `chats/${channel.id}` });
+
+  await expect(bubble(page, "Shelf 41 is")).toBeInViewport();
+  await expect(page.getByRole("heading", { name: "New messages" })).toBeInViewport();
+  await expect.poll(async () => (await state()).lastReadAt).not.toBe(lastReadAt);
+  expect((await state()).unreadCount).toBeGreaterThanOrEqual(100);
+  await screenshot(page, "unread-far");
+  await button(page, /^Jump to latest/).click();
+  await expect(bubble(page, "Shelf 200 is")).toBeInViewport();
+  await expect.poll(async () => (await state()).unreadCount).toBe(0);
+
+  const newcomer = await openApp(ada, { path: `chats/${channel.id}` });
+  await expect(bubble(newcomer, "Shelf 1 is")).toBeInViewport();
+  await expect(button(newcomer, /^Jump to latest/)).toBeVisible();
+  await send(newcomer, "Hello all");
+  await expect(bubble(newcomer, "Hello all")).toBeInViewport();
+
+  const ticket = await raise(tom, company.it);
+  await answer(omar, ticket, "Which till is it?");
+  await page.goto(page.url().replace(/\/app\/.*/, `/app/tickets/${ticket.id}`));
+  await expect(page.getByRole("article").filter({ hasText: "New messages" })).toHaveCount(1);
+  await screenshot(page, "unread-thread");
 });
 
 test("by touch: reply with a quote, react, edit, copy, search, make a request and delete", async ({
@@ -218,7 +257,7 @@ test("by keyboard: mentions, commands, the length limit and channel details", as
   await expect(page).toHaveURL(/\/tickets\//);
 });
 
-test("/user shows an admin someone's status and failed sign-ins with their times", async ({
+test("an admin sees someone's status and failed sign-ins with /user, and can delete another's message", async ({
   company,
   server,
   openApp,
@@ -247,4 +286,9 @@ test("/user shows an admin someone's status and failed sign-ins with their times
   await expect(page.getByTestId("message")).toHaveText([/Off to/, /Only you/, /Back from the bank/]);
   await button(card, "Dismiss").click();
   await expect(card).toHaveCount(0);
+
+  await act(page, bubble(page, "Off to the bank"), "Delete");
+  await button(page.getByRole("dialog", { name: "Delete this message?" }), "Delete").click();
+  await expect(page.getByTestId("message")).toHaveText([/This message was deleted/, /Back from the bank/]);
+  expect(JSON.stringify(await tom.get(`/channels/${channel.id}/messages`))).not.toContain("Off to");
 });

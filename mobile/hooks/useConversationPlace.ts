@@ -4,6 +4,7 @@ import { i18n } from "@/core/i18n";
 import { revealMessage } from "@/store/history";
 import { useAppDispatch } from "@/store/hooks";
 import { excerptClosed } from "@/store/messages";
+import type { FirstUnread } from "./useFirstUnread";
 import type { EndDistance } from "./useListEnd";
 
 export interface ConversationPlace {
@@ -22,8 +23,8 @@ const highlightMs = 2500;
 /** Where the reader is in a conversation: at a message that they asked for, at the first unread one, or at the end. */
 export function useConversationPlace(
   channelId: string,
-  askedId?: string,
-  firstUnreadId?: string,
+  askedId: string | undefined,
+  { id: firstUnreadId, stopSearch }: FirstUnread,
 ): ConversationPlace {
   const dispatch = useAppDispatch();
   const [start, setStart] = useState<{ visit: number; startId?: string }>({ visit: 0 });
@@ -46,21 +47,23 @@ export function useConversationPlace(
 
   const jumpTo = useCallback(
     (messageId: string) => {
+      stopSearch();
       void dispatch(revealMessage(channelId, messageId)).then((isThere) => {
         if (!isThere) return toast(i18n.t("chat:conversation.messageNotFound"), { isError: true });
         setStart(({ visit }) => ({ visit: visit + 1, startId: messageId }));
         setHighlightedId(messageId);
       });
     },
-    [dispatch, channelId],
+    [dispatch, channelId, stopSearch],
   );
 
   const jumpToLatest = useCallback(() => {
+    stopSearch();
     if (isAtEndNow.current) return;
     dispatch(excerptClosed(channelId));
     setStart(({ visit }) => ({ visit: visit + 1 }));
     setDistance("at");
-  }, [dispatch, channelId]);
+  }, [dispatch, channelId, stopSearch]);
 
   useEffect(() => {
     if (askedId) jumpTo(askedId);

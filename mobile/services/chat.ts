@@ -28,7 +28,7 @@ export async function postDirectMessage(userId: string): Promise<Channel> {
 
 export async function fetchMessages(
   channelId: string,
-  params: { cursor?: string; around?: string; limit?: number } = {},
+  params: { cursor?: string; around?: string; aroundTime?: number; limit?: number } = {},
 ): Promise<MessagePage> {
   return (await api.get<MessagePage>(`/channels/${encodeURIComponent(channelId)}/messages`, { params })).data;
 }

@@ -1,4 +1,4 @@
-import { fieldLimits } from "@business-messaging/contract";
+import { fieldLimits, type IsoTime } from "@business-messaging/contract";
 import { failureOf } from "@/services/api";
 import { fetchMessages } from "@/services/chat";
 import type { AppThunk } from ".";
@@ -59,6 +59,11 @@ export function loadNewer(channelId: string): AppThunk<Promise<void>> {
     if (!window?.newerCursor || selectHistory(getState(), channelId).loading) return;
     await dispatch(loadPage(channelId, "newer", { cursor: window.newerCursor }, window.ids.at(-1)));
   };
+}
+
+/** Shows an excerpt from around that time or, without one, from the conversation's start. */
+export function loadAroundTime(channelId: string, time?: IsoTime): AppThunk<Promise<void>> {
+  return loadPage(channelId, "around", { aroundTime: time ? Date.parse(time) : 0 });
 }
 
 /** Held, and in the reader's present language. */

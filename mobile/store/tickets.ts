@@ -64,7 +64,7 @@ export const ticketsSlice = createSlice({
         if (frame.type === "ticket.removed") drop(state, frame.ticketId);
         if (frame.type !== "cursor.updated") return;
         const held = ofThread(state, frame.channelId);
-        if (held) held.unreadCount = frame.unreadCount;
+        if (held) Object.assign(held, { unreadCount: frame.unreadCount, lastReadAt: frame.lastReadAt });
       })
       .addCase(channelLost, (state, { payload: channelId }) => {
         const held = ofThread(state, channelId);

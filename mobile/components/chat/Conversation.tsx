@@ -1,4 +1,4 @@
-import type { Message } from "@business-messaging/contract";
+import type { Message, ReadState } from "@business-messaging/contract";
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -21,6 +21,8 @@ interface ConversationProps extends Pick<ConversationScope, "wordLine"> {
   channelId: string;
   /** Opens at this message. */
   messageId?: string;
+  /** How far a ticket's thread has been read. A channel's is in the store. */
+  read?: Partial<ReadState>;
   /** Scrolls above the first message. */
   header?: ReactElement;
   /** Replaces the composer, and makes the conversation read-only. */
@@ -36,6 +38,7 @@ export function Conversation(props: ConversationProps): ReactNode {
 function OneConversation({
   channelId,
   messageId,
+  read,
   header,
   footer,
   composer,
@@ -47,8 +50,14 @@ function OneConversation({
   const messages = useAppSelector((state) => selectMessages(state, channelId));
   const isGone = useAppSelector((state) => selectHistory(state, channelId).gone);
   const isWatching = useIsWatching();
-  const firstUnreadId = useFirstUnread(channel, messages, isWatching);
-  const place = useConversationPlace(channelId, messageId, firstUnreadId);
+  const firstUnread = useFirstUnread({
+    channelId,
+    read: read ?? channel,
+    messages,
+    isWatching,
+    opensElsewhere: Boolean(messageId),
+  });
+  const place = useConversationPlace(channelId, messageId, firstUnread);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const inputRef = useRef<TextInput>(null);
 
@@ -90,8 +99,9 @@ function OneConversation({
           channelId={channelId}
           messages={messages}
           unreadCount={channel?.unreadCount ?? 0}
-          firstUnreadId={firstUnreadId}
-          isWatching={isWatching}
+          firstUnread={firstUnread}
+          // Nothing counts as read before the channels have come, which say where the unread messages begin.
+          isWatching={isWatching && kind !== undefined}
           place={place}
           header={header}
         />

@@ -9,6 +9,7 @@ import { useTicketComposer } from "@/hooks/useTicketComposer";
 import { selectIsOnline } from "@/store/connection";
 import { useAppSelector } from "@/store/hooks";
 import { selectHistory } from "@/store/messages";
+import type { HeldTicket } from "@/store/tickets";
 import { ClosedFooter } from "./ComposerAccessories";
 
 /** Offline, for a ticket whose thread was never opened on this device. */
@@ -27,7 +28,7 @@ function RequestOnly({ ticket }: { ticket: Ticket }): ReactNode {
   );
 }
 
-export function TicketThread({ ticket, messageId }: { ticket: Ticket; messageId?: string }): ReactNode {
+export function TicketThread({ ticket, messageId }: { ticket: HeldTicket; messageId?: string }): ReactNode {
   const { id, channelId, status } = ticket;
   const isOwn = ticket.requesterId === useMe().id;
   const composer = useTicketComposer(ticket);
@@ -39,6 +40,7 @@ export function TicketThread({ ticket, messageId }: { ticket: Ticket; messageId?
     <Conversation
       channelId={channelId}
       messageId={messageId}
+      read={ticket}
       composer={composer}
       footer={status === "closed" && <ClosedFooter ticketId={id} isOwn={isOwn} />}
     />

@@ -1,7 +1,7 @@
 import { createContext, use } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { breakpoints } from "./metrics";
-import { darkTheme, lightTheme, type Theme } from "./palette";
+import { lightTheme, type Theme } from "./palette";
 
 export const ThemeContext = createContext(lightTheme);
 
@@ -13,10 +13,15 @@ export function useTheme(): Theme {
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   describe: (theme: Theme) => Styles,
 ): () => Styles {
-  const light = StyleSheet.create(describe(lightTheme));
-  const dark = StyleSheet.create(describe(darkTheme));
+  // Made on first use, since a browser takes time over each rule.
+  const sheets = new Map<Theme, Styles>();
+  const sheetOf = (theme: Theme): Styles => {
+    const sheet = sheets.get(theme) ?? StyleSheet.create(describe(theme));
+    sheets.set(theme, sheet);
+    return sheet;
+  };
   return function useStyles() {
-    return useTheme().dark ? dark : light;
+    return sheetOf(useTheme());
   };
 }
 

@@ -1,5 +1,5 @@
 import type { Message } from "@business-messaging/contract";
-import { useCallback, useEffect, type ReactElement, type ReactNode } from "react";
+import { useCallback, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
@@ -7,6 +7,7 @@ import { Button, EmptyState, ErrorState, IconButton, LoadingState } from "@/comp
 import { makeStyles, radius, space } from "@/core/theme";
 import { useConversationItems } from "@/hooks/useConversationItems";
 import type { ConversationPlace } from "@/hooks/useConversationPlace";
+import type { FirstUnread } from "@/hooks/useFirstUnread";
 import { markRead } from "@/store/channels";
 import { loadLatest, loadNewer, loadOlder } from "@/store/history";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -18,7 +19,7 @@ interface HistoryProps {
   channelId: string;
   messages: readonly Message[];
   unreadCount: number;
-  firstUnreadId?: string;
+  firstUnread: FirstUnread;
   isWatching: boolean;
   place: ConversationPlace;
   header?: ReactElement;
@@ -29,7 +30,7 @@ export function History({
   channelId,
   messages,
   unreadCount,
-  firstUnreadId,
+  firstUnread,
   isWatching,
   place,
   header,
@@ -47,14 +48,7 @@ export function History({
   );
   const hasFailed = Boolean(failure) && !loading;
 
-  // Showing a page that begins among the unread would mark as read all those above it.
-  const seeksFirstUnread = hasOlder && !failure && firstUnreadId === messages[0]?.id;
-
-  useEffect(() => {
-    if (seeksFirstUnread && !loading) void dispatch(loadOlder(channelId));
-  }, [dispatch, channelId, seeksFirstUnread, loading]);
-
-  if (seeksFirstUnread) return <LoadingState />;
+  if (firstUnread.search === "running") return <LoadingState />;
   if (items.length === 0) {
     return (
       <ScrollView contentContainerStyle={styles.grow} keyboardShouldPersistTaps="handled">
@@ -94,7 +88,7 @@ export function History({
         key={place.visit}
         items={items}
         startId={place.startId}
-        firstUnreadId={firstUnreadId}
+        firstUnreadId={firstUnread.id}
         highlightedId={place.highlightedId}
         followsEnd={!hasNewer}
         // The start keeps its height once the last page is in, so that the list does not shift.
@@ -102,7 +96,8 @@ export function History({
           hasOlder ? pageEdge(t("conversation.loadOlder"), older) : (header ?? <View style={styles.edge} />)
         }
         footer={<>{hasNewer && pageEdge(t("conversation.loadNewer"), newer)}</>}
-        onStartReached={older}
+        // The list opens at its start when the search fails, and would set it off again without end.
+        onStartReached={firstUnread.search === "failed" ? undefined : older}
         onEndReached={newer}
         onDistanceChange={place.setDistance}
         onSeen={markSeen}

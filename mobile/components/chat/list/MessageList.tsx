@@ -20,7 +20,7 @@ interface MessageListProps {
   footer: ReactElement;
   /** False in an excerpt of older history, whose end is not the newest message. */
   followsEnd: boolean;
-  onStartReached: () => void;
+  onStartReached?: () => void;
   onEndReached: () => void;
   onDistanceChange: (distance: EndDistance) => void;
   /** The newest message that has stayed on screen for a moment. */
