@@ -1,3 +1,4 @@
+import type { CompiledQuery } from "kysely";
 import type { Core } from "../core";
 import { rowsPerStatement, toFlag } from "../db/columns";
 import type { Transaction } from "../db/transaction";
@@ -11,11 +12,30 @@ import { digest, newToken } from "./secrets";
 const idleLimit = 90 * day;
 const lastUsePrecision = 5 * minute;
 
+interface SessionRow {
+  id: string;
+  userId: string;
+  lastUsedAt: number;
+  orgId: string;
+  rosterVersion: number;
+}
+
 export class Sessions {
   /** Uses that are not written yet, by session id. They are saved together, so a request never waits for a write. */
   private readonly unsavedUses = new Map<string, { userId: string; at: number }>();
 
-  constructor(private readonly core: Core) {}
+  /** Built once, since every request runs it. */
+  private readonly sessionQuery: CompiledQuery<SessionRow>;
+
+  constructor(private readonly core: Core) {
+    this.sessionQuery = core.db
+      .selectFrom("sessions")
+      .innerJoin("users", "users.id", "sessions.userId")
+      .innerJoin("organizations", "organizations.id", "users.orgId")
+      .select(["sessions.id", "userId", "lastUsedAt", "orgId", "organizations.rosterVersion"])
+      .where("tokenHash", "=", "")
+      .compile();
+  }
 
   async open({ db }: Transaction, userId: string, mayChoosePassword = false): Promise<string> {
     const token = newToken();
@@ -35,13 +55,9 @@ export class Sessions {
   }
 
   async authenticate(token: string): Promise<SessionCaller | null> {
-    const session = await this.core.db
-      .selectFrom("sessions")
-      .innerJoin("users", "users.id", "sessions.userId")
-      .innerJoin("organizations", "organizations.id", "users.orgId")
-      .select(["sessions.id", "userId", "lastUsedAt", "orgId", "organizations.rosterVersion"])
-      .where("tokenHash", "=", digest(token))
-      .executeTakeFirst();
+    const {
+      rows: [session],
+    } = await this.core.db.executeQuery<SessionRow>({ ...this.sessionQuery, parameters: [digest(token)] });
     if (!session) return null;
     const now = this.core.clock.now();
     const idleFor = now - Math.max(session.lastUsedAt, this.unsavedUses.get(session.id)?.at ?? 0);

@@ -1,11 +1,11 @@
 import { mkdirSync } from "node:fs";
 import path from "node:path";
-import { Kysely, PostgresDialect, type Dialect } from "kysely";
-import pg from "pg";
+import { Kysely } from "kysely";
 import type { Logger } from "pino";
 import type { Config } from "../config";
 import { OperatorError } from "../platform/operator-error";
 import { migrate } from "./migrate";
+import { postgresDialect } from "./postgres-driver";
 import { sqliteDialect } from "./sqlite-driver";
 import type { Engine, Queries, Tables } from "./tables";
 
@@ -16,30 +16,8 @@ export interface Database {
 
 export type DatabaseLocation = Pick<Config, "dataDir" | "databaseUrl">;
 
-// Times and counts fit in a double.
-pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-
 export function sqlitePath(dataDir: string): string {
   return path.join(dataDir, "messaging.sqlite");
-}
-
-function postgresDialect(url: string, log: Logger): Dialect {
-  const pool = new pg.Pool({
-    connectionString: url,
-    max: 10,
-    connectionTimeoutMillis: 10_000,
-    // Otherwise a node or a database that vanishes without a word is waited for, with its locks, for hours.
-    keepAlive: true,
-    keepAliveInitialDelayMillis: 10_000,
-    idle_in_transaction_session_timeout: 60_000,
-    // The planner overrates a batch of small look-ups, and then compiles it for longer than it would run.
-    options: "-c jit=off",
-  });
-  // An unheard error on a connection, idle or in use, would end the process. Its queries fail by themselves.
-  pool.on("connect", (client) => client.on("error", () => {}));
-  pool.on("error", (error) => log.warn({ err: error }, "database connection lost"));
-  return new PostgresDialect({ pool });
 }
 
 export interface OpenOptions {

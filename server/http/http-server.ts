@@ -1,4 +1,3 @@
-import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import Fastify, {
   type FastifyError,
@@ -6,6 +5,7 @@ import Fastify, {
   type FastifyReply,
   type FastifyRequest,
 } from "fastify";
+import helmet from "helmet";
 import type { Core } from "../core";
 import { Refusal } from "../platform/refusal";
 import { megabyte, mountRoutes, type Authenticate } from "./mount";
@@ -46,7 +46,7 @@ export async function createHttpServer(
     throw new Refusal("not_found");
   });
 
-  await http.register(helmet, {
+  const addSecurityHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -63,6 +63,9 @@ export async function createHttpServer(
     },
     strictTransportSecurity: { includeSubDomains: false },
   });
+  http.addHook("onRequest", (request, reply, done) =>
+    addSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await http.register(multipart);
   const parseJson = http.getDefaultJsonParser("error", "error");
   http.removeContentTypeParser(["text/plain", "application/json"]);

@@ -1,4 +1,3 @@
-import { yup } from "@business-messaging/contract";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { Config } from "../config";
 import { createRateLimit, type Rate } from "../platform/rate-limit";
@@ -75,7 +74,7 @@ export function mountRoutes(
           : { fields: request.body };
         if (route.body && Buffer.isBuffer(fields))
           throw new Refusal("bad_request", { cause: "send JSON, as application/json" });
-        validate(yup.mixed(), request.params);
+        if (request.url.includes("%00")) throw new Refusal("invalid");
         const answer = await route.handle({
           caller,
           params: request.params as Record<string, string>,
