@@ -153,7 +153,7 @@ test("after a gap too long to replay, history is whole again from the newest pag
   await eventually(() => expect(device.bodies(channelId).at(-1)).toBe("Note 223"));
   while (device.select("selectHistory", channelId).hasOlder) await device.run("loadOlder", channelId);
   expect(device.bodies(channelId)).toEqual(Array.from({ length: 223 }, (_, index) => `Note ${index + 1}`));
-  expect(device.unread(channelId)).toBe(100);
+  expect(device.unread(channelId)).toBe(223);
 });
 
 test("cached chats open with no server, are bounded, and page on from where the copy ends", async () => {

@@ -42,7 +42,9 @@ export function useFirstUnread(options: FirstUnreadOptions): FirstUnread {
   if (count !== undefined && count !== known.count) {
     const isOpening = known.count === undefined;
     const startsBacklog = !known.count && count > 0 && (isOpening || !isWatching || count >= backlogSize);
-    const isSought = !(isOpening && opensElsewhere);
+    // A newcomer wants today's talk, not the start of a long history.
+    const isNewcomer = lastReadAt === "" && count >= farBacklog;
+    const isSought = !isNewcomer && !(isOpening && opensElsewhere);
     setKnown(startsBacklog ? { count, since: lastReadAt, isSought } : { ...known, count });
   }
 
