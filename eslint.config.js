@@ -34,7 +34,7 @@ module.exports = defineConfig([
   },
   {
     files: ["server/**", "bench/**", "scripts/**", "e2e/**"],
-    rules: { "react-hooks/rules-of-hooks": "off" },
+    rules: { "react-hooks/rules-of-hooks": "off", "expo/no-env-var-destructuring": "off" },
   },
   forbidImports(["contract/**"], ["**/server/**", "**/mobile/**"], "The contract depends on neither side."),
   forbidImports(["server/**"], ["**/mobile/**"], "Share code with the app through the contract."),

@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright learns what a fixture needs from its first parameter */
 import path from "node:path";
 import {
   test as base,
@@ -35,7 +36,6 @@ interface Fixtures {
 export const test = base.extend<Fixtures, { server: TestServer }>({
   server: [
     async ({}, use) => {
-      // eslint-disable-line no-empty-pattern -- Playwright reads the pattern
       const server = await TestServer.start();
       await use(server);
       await server.close();
@@ -46,7 +46,6 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
   company: async ({ server }, use) => use(await createCompany(server)),
 
   startServer: async ({}, use) => {
-    // eslint-disable-line no-empty-pattern -- Playwright reads the pattern
     const servers: TestServer[] = [];
     await use(async (options) => {
       const server = await TestServer.start(options);

@@ -15,7 +15,9 @@ export async function pickStaffFile(): Promise<StaffFile | null> {
   const { megabytes } = importLimits;
   if (size > megabytes * 2 ** 20) throw new ApiError({ code: "request_too_large", status: 413, megabytes });
   // A browser's file is copied, so that what is imported is what was previewed. A phone's FormData reads its own copy.
-  const content = file ? new Blob([await file.arrayBuffer()]) : ({ uri, name, type: "text/csv" } as unknown as Blob);
+  const content = file
+    ? new Blob([await file.arrayBuffer()])
+    : ({ uri, name, type: "text/csv" } as unknown as Blob);
   return { name, content };
 }
 

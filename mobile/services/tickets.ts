@@ -26,7 +26,10 @@ export const ticketsApi = serverApi
         ...paged((params: TicketListing) => ({ url: "/tickets", params })),
         providesTags: ["TicketLists"],
       }),
-      ticketCounts: build.query<TicketCounts, void>({ query: () => "/tickets/counts", providesTags: ["TicketLists"] }),
+      ticketCounts: build.query<TicketCounts, void>({
+        query: () => "/tickets/counts",
+        providesTags: ["TicketLists"],
+      }),
       ticket: build.query<TicketWithThread, string>({
         query: (id) => `/tickets/${encodeURIComponent(id)}`,
         providesTags: ["Ticket"],

@@ -61,7 +61,11 @@ export interface VisibleMessage extends OpenConversation {
 }
 
 /** Those of the messages that the reader may see. */
-export async function findVisible(db: Queries, reader: Caller, ids: readonly string[]): Promise<VisibleMessage[]> {
+export async function findVisible(
+  db: Queries,
+  reader: Caller,
+  ids: readonly string[],
+): Promise<VisibleMessage[]> {
   const visible: VisibleMessage[] = [];
   for (const chunk of chunked(ids, idsPerStatement)) {
     const rows = await db
@@ -71,7 +75,11 @@ export async function findVisible(db: Queries, reader: Caller, ids: readonly str
       // Whether they see internal notes depends on the conversation, which is known only afterwards.
       .where(visibleTo({ userId: reader.user.id, seesInternal: sql.lit(1) }))
       .execute();
-    const open = await openConversations(db, reader, rows.map(({ channelId }) => channelId));
+    const open = await openConversations(
+      db,
+      reader,
+      rows.map(({ channelId }) => channelId),
+    );
     for (const row of rows) {
       const place = open.get(row.channelId);
       if (place && row.internal <= place.access.seesInternal) visible.push({ row, ...place });

@@ -19,9 +19,20 @@ export async function presentMessages(
   { justPosted = false } = {},
 ): Promise<Message[]> {
   const orgId = roster.organization.id;
-  const originals = await loadMessages(db, rows.flatMap(({ replyToId }) => replyToId ?? []));
-  const toRead = [...byId([...originals.values(), ...(justPosted ? [] : rows)]).values()].filter(({ body }) => body);
-  const read = toRead.length > 0 ? await translations.read(toRead.map((row) => sourceTextOf(orgId, row)), language) : [];
+  const originals = await loadMessages(
+    db,
+    rows.flatMap(({ replyToId }) => replyToId ?? []),
+  );
+  const toRead = [...byId([...originals.values(), ...(justPosted ? [] : rows)]).values()].filter(
+    ({ body }) => body,
+  );
+  const read =
+    toRead.length > 0
+      ? await translations.read(
+          toRead.map((row) => sourceTextOf(orgId, row)),
+          language,
+        )
+      : [];
   const texts = new Map(toRead.map(({ id }, index) => [id, read[index]!]));
 
   const textOf = (row: MessageRow): Translatable =>
@@ -60,6 +71,10 @@ export async function presentMessages(
   });
 }
 
-export function presentTo(context: ChatContext, { roster, user }: Caller, rows: readonly MessageRow[]): Promise<Message[]> {
+export function presentTo(
+  context: ChatContext,
+  { roster, user }: Caller,
+  rows: readonly MessageRow[],
+): Promise<Message[]> {
   return presentMessages(context, roster, rows, user.readsLanguage);
 }

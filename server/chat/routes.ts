@@ -27,7 +27,8 @@ import { openConversation } from "./visibility";
 
 export function chatRoutes(context: ChatContext, markRead: ReturnType<typeof createMarkRead>): Route[] {
   const access = "member";
-  const present = async (caller: Caller, row: MessageRow): Promise<Message> => (await presentTo(context, caller, [row]))[0]!;
+  const present = async (caller: Caller, row: MessageRow): Promise<Message> =>
+    (await presentTo(context, caller, [row]))[0]!;
 
   return [
     route("GET", "/channels", {
@@ -40,7 +41,10 @@ export function chatRoutes(context: ChatContext, markRead: ReturnType<typeof cre
       body: openDirectMessageSchema,
       handle: ({ caller, body }) => openDirectMessage(context, caller, body.userId),
     }),
-    route("GET", "/channels/:id", { access, handle: ({ caller, params }) => readChannel(context, caller, params.id) }),
+    route("GET", "/channels/:id", {
+      access,
+      handle: ({ caller, params }) => readChannel(context, caller, params.id),
+    }),
     route("GET", "/channels/:id/members", {
       access,
       query: pageQuerySchema,
@@ -76,12 +80,14 @@ export function chatRoutes(context: ChatContext, markRead: ReturnType<typeof cre
     }),
     route("GET", "/messages/:id", {
       access,
-      handle: async ({ caller, params }) => present(caller, (await requireVisible(context.db, caller, params.id)).row),
+      handle: async ({ caller, params }) =>
+        present(caller, (await requireVisible(context.db, caller, params.id)).row),
     }),
     route("PATCH", "/messages/:id", {
       access,
       body: editMessageSchema,
-      handle: async ({ caller, params, body }) => present(caller, await editMessage(context, caller, params.id, body.body)),
+      handle: async ({ caller, params, body }) =>
+        present(caller, await editMessage(context, caller, params.id, body.body)),
     }),
     route("DELETE", "/messages/:id", {
       access,
@@ -90,10 +96,17 @@ export function chatRoutes(context: ChatContext, markRead: ReturnType<typeof cre
     route("POST", "/messages/:id/reactions", {
       access,
       body: reactionSchema,
-      handle: async ({ caller, params, body }) => present(caller, await react(context, caller, params.id, body)),
+      handle: async ({ caller, params, body }) =>
+        present(caller, await react(context, caller, params.id, body)),
     }),
-    route("POST", "/messages/:id/confirm", { access, handle: ({ caller, params }) => confirm(context, caller, params.id) }),
-    route("GET", "/messages/:id/reach", { access, handle: ({ caller, params }) => readReach(context, caller, params.id) }),
+    route("POST", "/messages/:id/confirm", {
+      access,
+      handle: ({ caller, params }) => confirm(context, caller, params.id),
+    }),
+    route("GET", "/messages/:id/reach", {
+      access,
+      handle: ({ caller, params }) => readReach(context, caller, params.id),
+    }),
     route("POST", "/messages/:id/remind", {
       access,
       handle: ({ caller, params }) => remindTheRest(context, caller, params.id),

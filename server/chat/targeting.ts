@@ -17,14 +17,17 @@ export function resolveTarget(
   { targetRoleIds, targetAreaId }: Target,
 ): { recipients: Member[]; areaId: string | null } {
   if (conversation.kind !== "channel") throw new Refusal("targeting_needs_channel");
-  if (!mayTarget(sender, targetRoleIds, [...roster.structure.roles.values()])) throw new Refusal("may_not_target");
+  if (!mayTarget(sender, targetRoleIds, [...roster.structure.roles.values()]))
+    throw new Refusal("may_not_target");
   const ownAreaId = sender.isAdmin ? null : roster.areaOf(sender);
-  if (targetAreaId && !roster.structure.areas.has(targetAreaId)) throw new Refusal("invalid", { field: "targetAreaId" });
+  if (targetAreaId && !roster.structure.areas.has(targetAreaId))
+    throw new Refusal("invalid", { field: "targetAreaId" });
   if (targetAreaId && ownAreaId && targetAreaId !== ownAreaId) throw new Refusal("may_not_target_area");
 
   const areaId = ownAreaId ?? (targetAreaId || null);
   // A leader's own area only keeps other areas out, so people with no area are reached. A chosen area is exact.
-  const isInArea = (user: Member): boolean => areaId === null || (roster.areaOf(user) ?? ownAreaId) === areaId;
+  const isInArea = (user: Member): boolean =>
+    areaId === null || (roster.areaOf(user) ?? ownAreaId) === areaId;
   const roleIds = new Set(targetRoleIds);
   const recipients = membersOf(roster, conversation).filter(
     (user) => user.id !== sender.id && user.roleIds.some((id) => roleIds.has(id)) && isInArea(user),

@@ -133,7 +133,12 @@ export function structureRoutes(core: Core, translations: Translations): Route[]
         };
       },
       async checkUnused(id, _roster, { db }) {
-        const message = await db.selectFrom("messages").select("id").where("channelId", "=", id).limit(1).executeTakeFirst();
+        const message = await db
+          .selectFrom("messages")
+          .select("id")
+          .where("channelId", "=", id)
+          .limit(1)
+          .executeTakeFirst();
         if (message) throw new Refusal("has_history");
       },
       present: async (channels, { user, roster }): Promise<AdminChannel[]> =>

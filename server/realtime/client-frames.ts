@@ -31,16 +31,19 @@ const text: Rule<string> = {
 };
 const id: Rule<string> = {
   expected: `text of 1 to ${fieldLimits.id} characters`,
-  fits: (value): value is string => text.fits(value) && value !== "" && value.length <= fieldLimits.id && value.isWellFormed(),
+  fits: (value): value is string =>
+    text.fits(value) && value !== "" && value.length <= fieldLimits.id && value.isWellFormed(),
 };
 const roleIds: Rule<string[]> = {
   expected: `a list of at most ${chatLimits.targetRoles} ids`,
-  fits: (value): value is string[] => Array.isArray(value) && value.length <= chatLimits.targetRoles && value.every(id.fits),
+  fits: (value): value is string[] =>
+    Array.isArray(value) && value.length <= chatLimits.targetRoles && value.every(id.fits),
 };
 const flag: Rule<boolean> = { expected: "true or false", fits: (value) => typeof value === "boolean" };
 const time: Rule<string> = {
   expected: "an ISO 8601 time",
-  fits: (value): value is string => id.fits(value) && /^\d{4}-/.test(value) && !Number.isNaN(Date.parse(value)),
+  fits: (value): value is string =>
+    id.fits(value) && /^\d{4}-/.test(value) && !Number.isNaN(Date.parse(value)),
 };
 
 function required<Value>(frame: RawFrame, field: string, { expected, fits }: Rule<Value>): Value {

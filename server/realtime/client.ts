@@ -4,7 +4,14 @@ import type { Auth } from "../auth";
 import type { Identity } from "../chat/chat";
 import type { RateLimit } from "../platform/rate-limit";
 import { Refusal } from "../platform/refusal";
-import { parseFrame, readClientId, readCursorMove, readToken, unknownFrameType, type RawFrame } from "./client-frames";
+import {
+  parseFrame,
+  readClientId,
+  readCursorMove,
+  readToken,
+  unknownFrameType,
+  type RawFrame,
+} from "./client-frames";
 import { closeReasons } from "./close-codes";
 import { Connection } from "./connection";
 import type { Hub } from "./hub";
@@ -100,7 +107,8 @@ export class Client {
     if (!this.session) return this.handleStranger(frame);
     if (frame.type === "message.send") this.session.sends.add(frame);
     else if (frame.type === "cursor.set") this.markRead(this.session.identity, ...readCursorMove(frame));
-    else if (frame.type === "auth") throw new Refusal("malformed_frame", { cause: "this socket is already signed in" });
+    else if (frame.type === "auth")
+      throw new Refusal("malformed_frame", { cause: "this socket is already signed in" });
     else throw unknownFrameType();
   }
 
@@ -155,6 +163,9 @@ export class Client {
 
   private refuse(error: unknown): void {
     if (!(error instanceof Refusal)) this.uses.log.error({ err: error }, "frame failed");
-    this.connection.send({ ...(error instanceof Refusal ? error : new Refusal("server_error")).body, type: "error" });
+    this.connection.send({
+      ...(error instanceof Refusal ? error : new Refusal("server_error")).body,
+      type: "error",
+    });
   }
 }

@@ -21,7 +21,8 @@ export interface SendQueueUses {
 function answerFor(clientId: string, outcome: SendOutcome): ServerFrame {
   if (outcome instanceof Refusal) return { ...outcome.body, type: "message.rejected", clientId };
   if ("result" in outcome) return { type: "command.result", clientId, result: outcome.result };
-  if ("ticket" in outcome) return { type: "message.ack", clientId, id: outcome.ticket.id, ticket: outcome.ticket };
+  if ("ticket" in outcome)
+    return { type: "message.ack", clientId, id: outcome.ticket.id, ticket: outcome.ticket };
   return { type: "message.ack", clientId, id: outcome.id };
 }
 
@@ -52,7 +53,7 @@ export class SendQueue {
       const screened: (SendRequest | Refusal)[] = [];
       for (const { clientId, frame } of taken) screened.push(await this.screen(clientId, frame));
 
-      for (let next = 0; next < taken.length; ) {
+      for (let next = 0; next < taken.length;) {
         for (const outcome of await this.carryOut(screened.slice(next)))
           this.connection.send(answerFor(taken[next++]!.clientId, outcome));
       }
@@ -73,7 +74,8 @@ export class SendQueue {
     } catch (error) {
       const refusal = error as Refusal;
       const { code, retryAfterMs } = refusal.body;
-      if (code === "rate_limited") this.stuck = { clientId, code, retryAt: performance.now() + Number(retryAfterMs) };
+      if (code === "rate_limited")
+        this.stuck = { clientId, code, retryAt: performance.now() + Number(retryAfterMs) };
       return refusal;
     }
   }
@@ -90,7 +92,11 @@ export class SendQueue {
       return await this.uses.chat.send(this.sender, run);
     } catch (error) {
       this.uses.log.error({ err: error }, "send failed");
-      this.stuck = { clientId: run[0].clientId, code: "server_error", retryAt: performance.now() + serverErrorRetryMs };
+      this.stuck = {
+        clientId: run[0].clientId,
+        code: "server_error",
+        retryAt: performance.now() + serverErrorRetryMs,
+      };
       const failure = new Refusal("server_error", { retryAfterMs: serverErrorRetryMs });
       return [failure, ...rest.map((request) => (request instanceof Refusal ? request : failure))];
     }

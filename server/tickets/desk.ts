@@ -79,7 +79,9 @@ export async function saveRevisions(
 ): Promise<void> {
   const changes = revisions
     .map((revision) => ({ revision, columns: changedColumns(revision) }))
-    .filter(({ revision, columns }) => revision.reply || revision.happenings.length || Object.keys(columns).length);
+    .filter(
+      ({ revision, columns }) => revision.reply || revision.happenings.length || Object.keys(columns).length,
+    );
   const saved = changes.map(({ revision }) => revision);
   const [first] = saved;
   if (!first) return;

@@ -47,9 +47,12 @@ async function handleBatch(
 
   const dueSince = startedAt - moment.roster.organization.followUpHours * hour;
   const closed = await handle("closesAt", startedAt, ticketsPerBatch, (revision) => revision.timeOut());
-  const reminded = await handle("dueFrom", dueSince, ticketsPerBatch - closed, (revision) => revision.fallDue());
+  const reminded = await handle("dueFrom", dueSince, ticketsPerBatch - closed, (revision) =>
+    revision.fallDue(),
+  );
   const isLast = closed + reminded < ticketsPerBatch;
-  if (isLast) await tx.db.updateTable("ticketDesks").set({ lastRunAt: startedAt }).where("orgId", "=", orgId).execute();
+  if (isLast)
+    await tx.db.updateTable("ticketDesks").set({ lastRunAt: startedAt }).where("orgId", "=", orgId).execute();
   return { closed, reminded, isLast };
 }
 

@@ -34,7 +34,12 @@ export function createTickets(core: Core, uses: Omit<Desk, "core">): Tickets {
   uses.translations.onSettled("ticket", async (tx, settled) => {
     for (const [orgId, ofOrganization] of groupBy(settled, (text) => text.orgId))
       for (const [language, texts] of groupBy(ofOrganization, (text) => text.language))
-        tx.publish({ type: "tickets.changed", orgId, language, ticketIds: texts.map(({ textId }) => textId) });
+        tx.publish({
+          type: "tickets.changed",
+          orgId,
+          language,
+          ticketIds: texts.map(({ textId }) => textId),
+        });
   });
 
   return {

@@ -42,7 +42,9 @@ export async function deliverChanges(
   const single = deliveries.filter(({ reader }) => !swamped.has(reader.id));
   for (const [readsLanguage, ofLanguage] of groupBy(single, ({ reader }) => reader.readsLanguage)) {
     const byTicket = groupBy(ofLanguage, ({ row }) => row);
-    const readersById = new Map([...byTicket].map(([row, each]) => [row.id, each.map(({ reader }) => reader.id)]));
+    const readersById = new Map(
+      [...byTicket].map(([row, each]) => [row.id, each.map(({ reader }) => reader.id)]),
+    );
     for (const ticket of await presentTickets(desk, roster, [...byTicket.keys()], readsLanguage)) {
       const readerIds = readersById.get(ticket.id) ?? [];
       for (const [works, userIds] of groupBy(readerIds, (id) => mayWork(roster, ticket, id)))

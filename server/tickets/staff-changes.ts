@@ -74,5 +74,9 @@ export async function followStaffChange(
   for (const { id } of restaffed) await reroute(tx, after, id);
 
   const agents = [...after.structure.departments.keys()].flatMap((id) => agentIds(after, id));
-  tx.publish({ type: "frame", userIds: [...new Set([...staff, ...agents])], frame: { type: "tickets.changed" } });
+  tx.publish({
+    type: "frame",
+    userIds: [...new Set([...staff, ...agents])],
+    frame: { type: "tickets.changed" },
+  });
 }

@@ -55,7 +55,12 @@ async function recordMessage(
     // The requester sees the ticket's status and times, so a note must leave them all as they are.
     const assignee = moment.roster.activeAmong(ticket.assigneeId ? [ticket.assigneeId] : []);
     const colleagues = assignee.filter(({ id }) => id !== ticket.requesterId);
-    const notice = { kind: "ticket.reply", messageId: message.id, at: message.createdAt, values: { internal: 1 } } as const;
+    const notice = {
+      kind: "ticket.reply",
+      messageId: message.id,
+      at: message.createdAt,
+      values: { internal: 1 },
+    } as const;
     return desk.push.send(tx, pushAbout(ticket, moment, colleagues, notice));
   }
   if (message.senderId === ticket.requesterId) revision.requesterReplies(message);
@@ -75,9 +80,18 @@ export async function followThreadReply(
 }
 
 function toNote(ticketId: string, message: Message): TicketNote {
-  const { id, senderId, senderName, createdAt, body, sourceLang, translations, translationState, rough } = message;
+  const { id, senderId, senderName, createdAt, body, sourceLang, translations, translationState, rough } =
+    message;
   const text = { body, sourceLang, translations, translationState, rough };
-  return { id, ticketId, authorId: senderId, authorName: senderName, internal: message.internal ?? false, createdAt, ...text };
+  return {
+    id,
+    ticketId,
+    authorId: senderId,
+    authorName: senderName,
+    internal: message.internal ?? false,
+    createdAt,
+    ...text,
+  };
 }
 
 export async function addNote(
@@ -90,7 +104,8 @@ export async function addNote(
   const { id } = await desk.core.transact(async (tx) => {
     const revision = await revise(desk, tx, caller, ticketId);
     const { requesterId, channelId } = revision.before;
-    if ((internal || asksForAnswer) && requesterId === caller.user.id) throw new Refusal("ticket_agents_only");
+    if ((internal || asksForAnswer) && requesterId === caller.user.id)
+      throw new Refusal("ticket_agents_only");
     const posted = await desk.chat.post(tx, caller, { clientId, channelId, body, internal });
     if (!posted.duplicate) await recordMessage(desk, tx, revision, posted, asksForAnswer);
     return posted;

@@ -85,7 +85,11 @@ describe("a subject made from a text", () => {
   });
 
   it("always fits the form, and never splits a character", () => {
-    const texts = fc.string({ unit: fc.constantFrom("a", "é", "🚚", " ", "\n", "word"), maxLength: 300, size: "max" });
+    const texts = fc.string({
+      unit: fc.constantFrom("a", "é", "🚚", " ", "\n", "word"),
+      maxLength: 300,
+      size: "max",
+    });
     fc.assert(
       fc.property(texts, (text) => {
         const subject = subjectFrom(`abc${text}`);

@@ -21,7 +21,13 @@ export function isBeingSetUp({ users, channels }: OrganizationCounts): boolean {
   return users < 2 || channels === 0;
 }
 
-export function SetupChecklist({ counts, firstStep }: { counts: OrganizationCounts; firstStep: ReactNode }): ReactNode {
+export function SetupChecklist({
+  counts,
+  firstStep,
+}: {
+  counts: OrganizationCounts;
+  firstStep: ReactNode;
+}): ReactNode {
   const { t } = useTranslation("admin");
   const done = steps.filter(({ name, needed }) => counts[name] >= needed);
   const progress = t("checklist.progress", { done: done.length, total: steps.length });
@@ -44,10 +50,20 @@ export function SetupChecklist({ counts, firstStep }: { counts: OrganizationCoun
           <View key={step.name}>
             <Divider />
             <ListRow
-              aria-label={t("labelWithValue", { ns: "common", label: title, value: t(isDone ? "checklist.done" : "checklist.toDo") })}
+              aria-label={t("labelWithValue", {
+                ns: "common",
+                label: title,
+                value: t(isDone ? "checklist.done" : "checklist.toDo"),
+              })}
               title={title}
               subtitle={t(`checklist.${step.name}.hint`)}
-              leading={<Icon name={isDone ? "checkmark-circle" : "ellipse-outline"} size={26} color={isDone ? "success" : "muted"} />}
+              leading={
+                <Icon
+                  name={isDone ? "checkmark-circle" : "ellipse-outline"}
+                  size={26}
+                  color={isDone ? "success" : "muted"}
+                />
+              }
               onPress={() => navigate(step.page)}
             />
           </View>

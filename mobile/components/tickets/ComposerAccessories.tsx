@@ -17,7 +17,13 @@ const modes: { mode: ComposerMode; icon: IconName; tone: Tone }[] = [
 ];
 
 /** Tabs above an agent's text box. They wrap rather than scroll, so that none is ever out of sight. */
-export function ComposerModes({ mode: chosen, onChange }: { mode: ComposerMode; onChange: (mode: ComposerMode) => void }): ReactNode {
+export function ComposerModes({
+  mode: chosen,
+  onChange,
+}: {
+  mode: ComposerMode;
+  onChange: (mode: ComposerMode) => void;
+}): ReactNode {
   const { t } = useTranslation("tickets");
   const styles = useStyles();
   const { colors, tones } = useTheme();
@@ -27,7 +33,13 @@ export function ComposerModes({ mode: chosen, onChange }: { mode: ComposerMode; 
         const isChosen = mode === chosen;
         const ink = isChosen ? tones[tone].text : colors.muted;
         return (
-          <Touchable key={mode} role="radio" aria-checked={isChosen} onPress={() => onChange(mode)} style={styles.mode}>
+          <Touchable
+            key={mode}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(mode)}
+            style={styles.mode}
+          >
             <Row gap={space.xs} style={[styles.modeLabel, isChosen && { borderColor: ink }]}>
               <Icon name={icon} size={14} tone={isChosen ? tone : undefined} />
               <Text variant="strong" style={[styles.modeText, { color: ink }]}>
@@ -48,7 +60,9 @@ export function RequesterPrompt({ ticket: { status, closesAt } }: { ticket: Tick
   const format = useFormat();
   if (!closesAt) return null;
   const { tone, icon } = statusLooks[status];
-  const text = t(status === "resolved" ? "detail.resolved" : "detail.waitingOnYou", { when: format.relative(closesAt) });
+  const text = t(status === "resolved" ? "detail.resolved" : "detail.waitingOnYou", {
+    when: format.relative(closesAt),
+  });
   return (
     <View style={styles.prompt}>
       <Notice tone={tone} icon={icon} text={text} />
@@ -66,7 +80,12 @@ export function ClosedFooter({ ticketId, isOwn }: { ticketId: string; isOwn: boo
         <Text color="muted" align="center">
           {t("detail.closed")}
         </Text>
-        <Button variant="soft" icon="add" label={t("form.title")} onPress={() => navigate("NewRequest", isOwn ? { ticketId } : undefined)} />
+        <Button
+          variant="soft"
+          icon="add"
+          label={t("form.title")}
+          onPress={() => navigate("NewRequest", isOwn ? { ticketId } : undefined)}
+        />
       </View>
     </View>
   );
@@ -74,10 +93,20 @@ export function ClosedFooter({ ticketId, isOwn }: { ticketId: string; isOwn: boo
 
 const useStyles = makeStyles(({ colors }) => ({
   modes: { marginTop: -space.xs },
-  mode: { minHeight: touchTarget, justifyContent: "center", paddingHorizontal: space.sm, borderRadius: radius.tile },
+  mode: {
+    minHeight: touchTarget,
+    justifyContent: "center",
+    paddingHorizontal: space.sm,
+    borderRadius: radius.tile,
+  },
   modeLabel: { paddingVertical: space.xs, borderBottomWidth: 2, borderColor: "transparent" },
   modeText: { fontSize: 13 },
   prompt: { paddingVertical: space.xs },
-  footer: { paddingVertical: space.md, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  footer: {
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
   footerContent: { gap: space.sm },
 }));

@@ -65,5 +65,11 @@ const styles = StyleSheet.create({
   top: { padding: space.lg, gap: space.md },
   name: { flex: 1 },
   figures: { alignItems: "stretch" },
-  figure: { flexGrow: 1, flexBasis: 88, paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.field },
+  figure: {
+    flexGrow: 1,
+    flexBasis: 88,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.field,
+  },
 });

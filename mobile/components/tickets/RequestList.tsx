@@ -28,7 +28,9 @@ export function RequestList({ header }: { header: ReactNode }): ReactNode {
       header={
         <>
           {header}
-          {!hasNone && <FilterChips label={t("list.filter")} options={options} value={shown} onChange={setShown} />}
+          {!hasNone && (
+            <FilterChips label={t("list.filter")} options={options} value={shown} onChange={setShown} />
+          )}
         </>
       }
       empty={

@@ -37,7 +37,9 @@ export function TicketDetails({ ticket, onMove }: { ticket: Ticket; onMove?: () 
               </Row>
             ),
         )}
-        {onMove && <Button variant="soft" icon="swap-horizontal" label={t("move.department")} onPress={onMove} />}
+        {onMove && (
+          <Button variant="soft" icon="swap-horizontal" label={t("move.department")} onPress={onMove} />
+        )}
       </Card>
       <Section title={t("timeline.title")}>
         <Timeline ticketId={ticket.id} />
@@ -46,4 +48,8 @@ export function TicketDetails({ ticket, onMove }: { ticket: Ticket; onMove?: () 
   );
 }
 
-const styles = StyleSheet.create({ fact: { alignItems: "flex-start" }, label: { maxWidth: "50%" }, value: { flex: 1 } });
+const styles = StyleSheet.create({
+  fact: { alignItems: "flex-start" },
+  label: { maxWidth: "50%" },
+  value: { flex: 1 },
+});

@@ -1,7 +1,13 @@
 import type { AddressInfo } from "node:net";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
-import { createOrganization, eventually, TestClient, testPassword, TestServer } from "../../__tests__/support";
+import {
+  createOrganization,
+  eventually,
+  TestClient,
+  testPassword,
+  TestServer,
+} from "../../__tests__/support";
 import { day, hour, minute } from "../../platform/clock";
 import { mailLine } from "../../platform/wording";
 
@@ -22,7 +28,9 @@ let ada, ines, addUser;
 beforeAll(async () => {
   await new Promise<void>((resolve) => smtp.listen(0, "127.0.0.1", resolve));
   const SMTP_URL = `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`;
-  server = await TestServer.start({ env: { SMTP_URL, SMTP_FROM: "chat@example.com", RATE_LIMIT_FACTOR: undefined } });
+  server = await TestServer.start({
+    env: { SMTP_URL, SMTP_FROM: "chat@example.com", RATE_LIMIT_FACTOR: undefined },
+  });
 });
 afterAll(async () => {
   await server.close();
@@ -35,7 +43,8 @@ beforeEach(async () => {
 });
 
 const askForCode = (email: string) => server.anonymous.request("POST", "/auth/code", { email });
-const enter = (code: string, email = ines.email) => server.anonymous.request("POST", "/auth/code", { email, code });
+const enter = (code: string, email = ines.email) =>
+  server.anonymous.request("POST", "/auth/code", { email, code });
 async function mailedCode() {
   mails.length = 0;
   await askForCode(ines.email);
@@ -45,7 +54,10 @@ async function mailedCode() {
 
 test("a mailed code comes in the member's language, works once, and is never logged", async () => {
   const code = await mailedCode();
-  expect(mails[0]).toMatchObject({ to: ines.email, subject: mailLine("es", "codeSubject", { organization: "Test Kitchen" }) });
+  expect(mails[0]).toMatchObject({
+    to: ines.email,
+    subject: mailLine("es", "codeSubject", { organization: "Test Kitchen" }),
+  });
   const answers = await Promise.all([enter(code), enter(code), enter(code)]);
   expect(answers.map(({ status }) => status).sort()).toEqual([200, 401, 401]);
   const stored = await server.app.core.db.selectFrom("signInAttempts").selectAll().execute();
@@ -89,8 +101,12 @@ test("an admin's code is logged and told, outlives a mailed one, and lets the me
   const { code } = await ada.post(`/admin/users/${ines.id}/code`);
   await mailedCode();
   const phone = new TestClient(server, (await enter(` ${code.slice(0, 4)}-${code.slice(4)}`)).body.token);
-  expect((await phone.get("/notifications")).items).toMatchObject([{ kind: "account.code_issued", actorName: "Ada" }]);
-  expect((await ada.get(`/admin/users/${ines.id}/account`)).adminActions).toMatchObject([{ action: "code_issued" }]);
+  expect((await phone.get("/notifications")).items).toMatchObject([
+    { kind: "account.code_issued", actorName: "Ada" },
+  ]);
+  expect((await ada.get(`/admin/users/${ines.id}/account`)).adminActions).toMatchObject([
+    { action: "code_issued" },
+  ]);
   await phone.put("/me/password", { password: testPassword });
   expect((await phone.get("/me")).hasPassword).toBe(true);
   expect((await phone.request("PUT", "/me/password", { password: "another password" })).status).toBe(400);
@@ -113,15 +129,26 @@ test("first codes go to a location's people who have never signed in, and last 7
   const { id: locationId } = await ada.post("/admin/locations", { name: "Harbour" });
   const add = (displayName: string, fields = {}) =>
     ada.post("/admin/users", { displayName, email: `${displayName}.${ada.email}`, locationId, ...fields });
-  await Promise.all([add("Zoe"), add("Kim"), add("Elsewhere", { locationId: null }), add("Set", { password: testPassword })]);
+  await Promise.all([
+    add("Zoe"),
+    add("Kim"),
+    add("Elsewhere", { locationId: null }),
+    add("Set", { password: testPassword }),
+  ]);
   await addUser("Seen", { locationId });
   expect((await ada.get("/admin/first-codes")).items).toEqual(
-    expect.arrayContaining([{ locationId, count: 2 }, { locationId: null, count: 1 }]),
+    expect.arrayContaining([
+      { locationId, count: 2 },
+      { locationId: null, count: 1 },
+    ]),
   );
   const { items } = await ada.post("/admin/first-codes", { locationId });
   expect(items.map(({ displayName }) => displayName)).toEqual(["Kim", "Zoe"]);
   server.clock.advance(7 * day - hour);
-  expect((await enter(items[0].code, items[0].email)).body.user).toMatchObject({ displayName: "Kim", hasPassword: false });
+  expect((await enter(items[0].code, items[0].email)).body.user).toMatchObject({
+    displayName: "Kim",
+    hasPassword: false,
+  });
   server.clock.advance(hour);
   expect((await enter(items[1].code, items[1].email)).status).toBe(401);
 });

@@ -1,11 +1,24 @@
-import { createOrganization, postgresUrl, TestClient, testPassword, TestServer } from "../../__tests__/support";
+import {
+  createOrganization,
+  postgresUrl,
+  TestClient,
+  testPassword,
+  TestServer,
+} from "../../__tests__/support";
 
 let server: TestServer;
 beforeEach(async () => void (server = await TestServer.start()));
 afterEach(() => server.close());
 
 const setUp = (node: TestServer, token: string, adminEmail = "ada@example.com") =>
-  node.anonymous.request("POST", "/setup", { token, name: "Test Kitchen", adminName: "Ada", adminEmail, password: testPassword, language: "fr" });
+  node.anonymous.request("POST", "/setup", {
+    token,
+    name: "Test Kitchen",
+    adminName: "Ada",
+    adminEmail,
+    password: testPassword,
+    language: "fr",
+  });
 
 test("the link's holder becomes the first admin of an empty organization", async () => {
   const token = await server.app.subjects.auth.issueSetupToken();

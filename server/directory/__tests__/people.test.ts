@@ -6,7 +6,8 @@ beforeAll(async () => void (server = await TestServer.start()));
 afterAll(() => server.close());
 beforeEach(async () => void (company = await createCompany(server)));
 
-const namesAt = async (client, path: string) => (await client.get(path)).items.map((person) => person.displayName);
+const namesAt = async (client, path: string) =>
+  (await client.get(path)).items.map((person) => person.displayName);
 
 describe("people search", () => {
   test("ignores case, accents and word order, and shows colleagues no address", async () => {
@@ -23,12 +24,15 @@ describe("people search", () => {
     await addUser("Lea");
     await ada.patch(`/admin/users/${omar.id}`, { status: "deactivated" });
     const names = [];
-    for (let cursor = ""; cursor !== null; ) {
+    for (let cursor = ""; cursor !== null;) {
       const page = await tom.get(`/people?limit=3&cursor=${cursor}`);
       names.push(page.items.map((person) => person.displayName));
       cursor = page.nextCursor;
     }
-    expect(names).toEqual([["Ada", "Ines", "Lea"], ["Lea", "Priya", "Tom"]]);
+    expect(names).toEqual([
+      ["Ada", "Ines", "Lea"],
+      ["Lea", "Priya", "Tom"],
+    ]);
   });
 
   test("narrows to a channel or direct message that the caller is in", async () => {
@@ -43,17 +47,32 @@ describe("people search", () => {
 });
 
 test("a member changes their own language and nothing else", async () => {
-  const me = await company.tom.patch("/me", { language: "pt-BR", isAdmin: true, displayName: "Boss", roleIds: [] });
-  expect(me).toMatchObject({ language: "pt-BR", isAdmin: false, displayName: "Tom", roleIds: [company.roles.member.id] });
+  const me = await company.tom.patch("/me", {
+    language: "pt-BR",
+    isAdmin: true,
+    displayName: "Boss",
+    roleIds: [],
+  });
+  expect(me).toMatchObject({
+    language: "pt-BR",
+    isAdmin: false,
+    displayName: "Tom",
+    roleIds: [company.roles.member.id],
+  });
 });
 
 describe("/user", () => {
-  const run = async (user, argument: string) => (await user.connect()).send(company.channel.id, `/user ${argument}`);
+  const run = async (user, argument: string) =>
+    (await user.connect()).send(company.channel.id, `/user ${argument}`);
 
   test("shows an admin the status and the last 10 attempts, and posts nothing", async () => {
     const { ada, tom, channel } = company;
     for (let attempt = 1; attempt <= 11; attempt++)
-      await server.anonymous.request("POST", "/auth/code", { email: tom.email, code: "0", device: `Phone ${attempt}` });
+      await server.anonymous.request("POST", "/auth/code", {
+        email: tom.email,
+        code: "0",
+        device: `Phone ${attempt}`,
+      });
     const { result } = await run(ada, "@Tom");
     expect(result).toMatchObject({ user: { id: tom.id, status: "locked" }, lastSeenAt: expect.any(String) });
     expect(result.attempts).toHaveLength(10);
@@ -62,7 +81,10 @@ describe("/user", () => {
   });
 
   test("is for admins alone", async () => {
-    expect(await run(company.lea, "Tom")).toMatchObject({ type: "message.rejected", message: "Only admins can view user details." });
+    expect(await run(company.lea, "Tom")).toMatchObject({
+      type: "message.rejected",
+      message: "Only admins can view user details.",
+    });
   });
 
   test("takes a name, part of one, a mention or an address, and lists the choices when several fit", async () => {
@@ -70,10 +92,18 @@ describe("/user", () => {
     const rosa = await addUser("Rosa Blanco");
     const other = await addUser("Rosa Tomás");
     const idOf = async (argument: string) => (await run(ada, argument)).result.user.id;
-    for (const argument of ["rosa blanco", "blanc", "@Rosa.Blanco", rosa.email.toUpperCase(), `@${rosa.email}`])
+    for (const argument of [
+      "rosa blanco",
+      "blanc",
+      "@Rosa.Blanco",
+      rosa.email.toUpperCase(),
+      `@${rosa.email}`,
+    ])
       expect(await idOf(argument)).toBe(rosa.id);
     expect(await idOf("tom")).toBe(tom.id);
-    expect((await run(ada, "Rosa")).message).toContain(`Rosa Blanco (${rosa.email}), Rosa Tomás (${other.email})`);
+    expect((await run(ada, "Rosa")).message).toContain(
+      `Rosa Blanco (${rosa.email}), Rosa Tomás (${other.email})`,
+    );
     expect((await run(ada, "")).code).toBe("user_command_name_missing");
     expect((await run(ada, (await createCompany(server)).tom.email)).code).toBe("user_command_no_match");
   });

@@ -1,6 +1,23 @@
-import { foldText, interfaceLanguages, languageNames, languageTagPattern } from "@business-messaging/contract";
+import {
+  foldText,
+  interfaceLanguages,
+  languageNames,
+  languageTagPattern,
+} from "@business-messaging/contract";
 
-const regionalTags = ["en-US", "en-GB", "es-MX", "es-ES", "es-419", "fr-CA", "pt-BR", "pt-PT", "zh-CN", "zh-TW", "zh-Hans"];
+const regionalTags = [
+  "en-US",
+  "en-GB",
+  "es-MX",
+  "es-ES",
+  "es-419",
+  "fr-CA",
+  "pt-BR",
+  "pt-PT",
+  "zh-CN",
+  "zh-TW",
+  "zh-Hans",
+];
 const everydayNames = { Mandarin: "zh", Filipino: "tl", Farsi: "fa", Castellano: "es", Norwegian: "nb" };
 
 let tagsByName: Map<string, string> | undefined;

@@ -41,8 +41,12 @@ describe("reminders", () => {
     expect(await tally()).toEqual([1, 0, 0, 0]);
     const after = await current();
     expect(after).toMatchObject({ missCount: 1, escalated: false, unreadCount: 1 });
-    expect(Date.parse(after.nextFollowUpAt) - Date.parse(before.nextFollowUpAt)).toBeGreaterThanOrEqual(25 * hour);
-    expect(await notified(company.omar, "ticket.follow_up")).toMatchObject([{ ticketId: ticket.id, values: { number: 1 } }]);
+    expect(Date.parse(after.nextFollowUpAt) - Date.parse(before.nextFollowUpAt)).toBeGreaterThanOrEqual(
+      25 * hour,
+    );
+    expect(await notified(company.omar, "ticket.follow_up")).toMatchObject([
+      { ticketId: ticket.id, values: { number: 1 } },
+    ]);
   });
 
   it("go to the department at start-up, as one miss, after three days of downtime", async () => {
@@ -59,7 +63,10 @@ describe("reminders", () => {
     await change({ assigneeId: omar.id });
     await runAfter(25 * hour);
     await runAfter(25 * hour);
-    expect([await tally(), await tally("ticket.escalated")]).toEqual([[2, 0, 0, 0], [0, 0, 1, 0]]);
+    expect([await tally(), await tally("ticket.escalated")]).toEqual([
+      [2, 0, 0, 0],
+      [0, 0, 1, 0],
+    ]);
     expect(await numbersIn(ada)).toEqual([1]);
     expect((await ada.get("/admin/follow-up")).departments).toMatchObject([
       { open: 1, overdue: 1, escalated: 1, oldestUnanswered: { number: 1, since: ticket.createdAt } },
@@ -72,7 +79,9 @@ describe("reminders", () => {
     expect(await current()).toMatchObject({ escalated: false, missCount: 0 });
     expect(await numbersIn(ada)).toEqual([]);
     const overview = await ada.get("/admin/follow-up");
-    expect(overview.departments).toMatchObject([{ open: 1, overdue: 0, escalated: 0, oldestUnanswered: null }]);
+    expect(overview.departments).toMatchObject([
+      { open: 1, overdue: 0, escalated: 0, oldestUnanswered: null },
+    ]);
     expect(server.clock.now() - Date.parse(overview.lastRunAt)).toBeLessThan(hour);
   });
 
@@ -85,7 +94,10 @@ describe("reminders", () => {
     await runAfter(90 * minute);
     expect(await tally()).toEqual([1, 0, 0, 0]);
     await runAfter(hour);
-    expect([await tally(), await tally("ticket.escalated")]).toEqual([[2, 0, 0, 0], [0, 0, 0, 0]]);
+    expect([await tally(), await tally("ticket.escalated")]).toEqual([
+      [2, 0, 0, 0],
+      [0, 0, 0, 0],
+    ]);
   });
 
   it("are not postponed by asking for news, or by passing the ticket around", async () => {
@@ -119,7 +131,9 @@ describe("reminders", () => {
         { clientId: `c-${index}`, departmentId: department.id, subject: "Broken", description: "Broken" },
       );
     const remindersOfTom = async () =>
-      (await notified(omar, "ticket.follow_up")).map(({ ticketId }) => ticketId).filter((id) => id !== ticket.id);
+      (await notified(omar, "ticket.follow_up"))
+        .map(({ ticketId }) => ticketId)
+        .filter((id) => id !== ticket.id);
     const socket = await omar.connect();
     server.clock.advance(25 * hour);
 
@@ -148,7 +162,9 @@ describe("an assignee who leaves", () => {
 
     await priya.patch(pathOf(ticket), { assigneeId: priya.id });
     await ada.patch(`/admin/departments/${company.it.id}`, { agentIds: [] });
-    expect((await ada.get("/tickets?view=queue")).items).toMatchObject([{ assigneeId: null, inAdminQueue: true }]);
+    expect((await ada.get("/tickets?view=queue")).items).toMatchObject([
+      { assigneeId: null, inAdminQueue: true },
+    ]);
     await runAfter(25 * hour);
     expect(await notified(ada, "ticket.follow_up")).toHaveLength(1);
 
@@ -170,7 +186,8 @@ describe("closing", () => {
   it("comes seven days after the wait began, unless the requester answers first", async () => {
     const answered = await raise(company.ines, company.it);
     await runAfter(10 * day);
-    for (const each of [ticket, answered]) await company.omar.patch(pathOf(each), { status: "waiting_requester" });
+    for (const each of [ticket, answered])
+      await company.omar.patch(pathOf(each), { status: "waiting_requester" });
     await runAfter(7 * day - hour);
     expect(await current()).toMatchObject({ status: "waiting_requester" });
     server.clock.advance(59 * minute);
@@ -188,7 +205,9 @@ describe("closing", () => {
     await runAfter(30 * hour);
     const { items } = await company.ines.get(`/channels/${ticket.channelId}/messages`);
     expect(items.filter((message: any) => message.system?.code === "ticket_closed")).toHaveLength(1);
-    expect((await company.ines.get("/tickets")).items).toMatchObject([{ status: "closed", resolvedAt: expect.any(String) }]);
+    expect((await company.ines.get("/tickets")).items).toMatchObject([
+      { status: "closed", resolvedAt: expect.any(String) },
+    ]);
     expect(await tally()).toEqual([0, 0, 0, 0]);
   });
 });

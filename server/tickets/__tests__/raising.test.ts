@@ -1,5 +1,11 @@
 import sharp from "sharp";
-import { createCompany, createOrganization, eventually, TestServer, type Company } from "../../__tests__/support";
+import {
+  createCompany,
+  createOrganization,
+  eventually,
+  TestServer,
+  type Company,
+} from "../../__tests__/support";
 import { notified, numbersIn, pathOf, raise } from "./support";
 
 let server: TestServer;
@@ -10,7 +16,12 @@ afterAll(() => server.close());
 
 function formWith(file: Buffer) {
   const form = new FormData();
-  const fields = { clientId: "with-photo", departmentId: company.it.id, subject: "Cracked screen", description: "See the photo" };
+  const fields = {
+    clientId: "with-photo",
+    departmentId: company.it.id,
+    subject: "Cracked screen",
+    description: "See the photo",
+  };
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
   form.append("file", new Blob([new Uint8Array(file)], { type: "image/jpeg" }), "photo.jpg");
   return form;
@@ -20,24 +31,51 @@ describe("a new request", () => {
   it("is open in the department's queue, with a thread for the requester", async () => {
     const { ines, omar, tom, ada, it: department } = company;
     const socket = await omar.connect();
-    const ticket = await raise(ines, department, { subject: "El escáner no funciona", description: "No enciende desde esta mañana." });
+    const ticket = await raise(ines, department, {
+      subject: "El escáner no funciona",
+      description: "No enciende desde esta mañana.",
+    });
 
-    expect(ticket).toMatchObject({ number: 1, status: "open", requesterId: ines.id, assigneeId: null, unreadCount: 0, mayWork: false });
+    expect(ticket).toMatchObject({
+      number: 1,
+      status: "open",
+      requesterId: ines.id,
+      assigneeId: null,
+      unreadCount: 0,
+      mayWork: false,
+    });
     expect(Date.parse(ticket.nextFollowUpAt) - Date.parse(ticket.createdAt)).toBe(24 * 3600_000);
-    expect((await omar.get("/tickets?view=queue")).items).toMatchObject([{ id: ticket.id, unreadCount: 1, mayWork: true }]);
-    expect((await ines.get(`/channels/${ticket.channelId}/messages`)).items).toMatchObject([{ body: ticket.description }]);
-    expect(await notified(omar, "ticket.created")).toMatchObject([{ ticketId: ticket.id, values: { number: 1 } }]);
+    expect((await omar.get("/tickets?view=queue")).items).toMatchObject([
+      { id: ticket.id, unreadCount: 1, mayWork: true },
+    ]);
+    expect((await ines.get(`/channels/${ticket.channelId}/messages`)).items).toMatchObject([
+      { body: ticket.description },
+    ]);
+    expect(await notified(omar, "ticket.created")).toMatchObject([
+      { ticketId: ticket.id, values: { number: 1 } },
+    ]);
     expect(await ines.get(`/channels/${ticket.channelId}/ticket`)).toMatchObject({ id: ticket.id });
-    expect([await numbersIn(ines, "view=mine"), await numbersIn(tom), await numbersIn(ada)]).toEqual([[1], [], []]);
+    expect([await numbersIn(ines, "view=mine"), await numbersIn(tom), await numbersIn(ada)]).toEqual([
+      [1],
+      [],
+      [],
+    ]);
 
-    const frame = await socket.waitFor("ticket.updated", (each) => each.ticket.localSubject.translationState === "done");
+    const frame = await socket.waitFor(
+      "ticket.updated",
+      (each) => each.ticket.localSubject.translationState === "done",
+    );
     expect(frame.ticket.localSubject.translations).toEqual({ en: "[en] El escáner no funciona" });
     await socket.close();
   });
 
   it("goes to the admins' queue when the department has no agent but the requester", async () => {
     const { ada, omar, tom } = company;
-    const payroll = await ada.post("/admin/departments", { name: "Payroll", acceptsTickets: true, agentIds: [omar.id] });
+    const payroll = await ada.post("/admin/departments", {
+      name: "Payroll",
+      acceptsTickets: true,
+      agentIds: [omar.id],
+    });
     expect(await raise(tom, payroll)).toMatchObject({ number: 1, inAdminQueue: false });
     expect(await raise(omar, payroll)).toMatchObject({ number: 2, inAdminQueue: true, mayWork: false });
     expect([await numbersIn(omar), await numbersIn(ada)]).toEqual([[1], [2]]);
@@ -46,7 +84,10 @@ describe("a new request", () => {
 
   it("can be worked by the admin who made it while nobody else could", async () => {
     const { ada, addUser } = await createOrganization(server);
-    const ticket = await raise(ada, await ada.post("/admin/departments", { name: "HR", acceptsTickets: true }));
+    const ticket = await raise(
+      ada,
+      await ada.post("/admin/departments", { name: "HR", acceptsTickets: true }),
+    );
     expect(await numbersIn(ada)).toEqual([1]);
     expect(await ada.patch(pathOf(ticket), { assigneeId: ada.id })).toMatchObject({ status: "in_progress" });
 
@@ -76,7 +117,10 @@ describe("a new request", () => {
       [{ departmentId: kitchen.id }, "department_takes_no_tickets", "departmentId"],
       [{ departmentId: elsewhere.id }, "not_found", "departmentId"],
     ] as const)
-      expect((await tom.request("POST", "/tickets", { ...valid, ...fields })).body).toMatchObject({ code, field });
+      expect((await tom.request("POST", "/tickets", { ...valid, ...fields })).body).toMatchObject({
+        code,
+        field,
+      });
     expect(await numbersIn(tom, "view=mine")).toEqual([]);
   });
 });
@@ -100,7 +144,9 @@ describe("a photo", () => {
 
   it("that is no image, or over 15 MB, is refused and makes no ticket", async () => {
     const { ines } = company;
-    expect((await ines.request("POST", "/tickets", formWith(Buffer.from("<svg/>")))).body.code).toBe("not_an_image");
+    expect((await ines.request("POST", "/tickets", formWith(Buffer.from("<svg/>")))).body.code).toBe(
+      "not_an_image",
+    );
     const tooLarge = await ines.request("POST", "/tickets", formWith(Buffer.alloc(15 * 2 ** 20 + 1)));
     expect(tooLarge.body).toMatchObject({ code: "request_too_large", megabytes: 15 });
     expect(await numbersIn(ines, "view=mine")).toEqual([]);
@@ -110,13 +156,16 @@ describe("a photo", () => {
 describe("/ticket", () => {
   it("makes one ticket and one notification when resent after a restart, and posts nothing in the chat", async () => {
     const { tom, omar, lea, channel } = company;
-    const send = async () => (await tom.connect()).send(channel.id, "/ticket IT scanner is dead", { clientId: "c-17" });
+    const send = async () =>
+      (await tom.connect()).send(channel.id, "/ticket IT scanner is dead", { clientId: "c-17" });
     const first = await send();
     await server.restart();
     expect(first).toMatchObject({ type: "message.ack", ticket: { number: 1 } });
     expect(await send()).toEqual(first);
 
-    expect((await omar.get("/tickets?view=queue")).items).toMatchObject([{ id: first.id, subject: "scanner is dead" }]);
+    expect((await omar.get("/tickets?view=queue")).items).toMatchObject([
+      { id: first.id, subject: "scanner is dead" },
+    ]);
     expect(await notified(omar, "ticket.created")).toHaveLength(1);
     expect((await lea.get(`/channels/${channel.id}/messages`)).items).toEqual([]);
   });
@@ -125,12 +174,17 @@ describe("/ticket", () => {
     const { ada, ines, channel } = company;
     const { id } = await ada.post("/admin/departments", { name: "Human Resources", acceptsTickets: true });
     await eventually(async () =>
-      expect((await ines.get("/directory")).departments).toContainEqual(expect.objectContaining({ localName: "[es] Human Resources" })),
+      expect((await ines.get("/directory")).departments).toContainEqual(
+        expect.objectContaining({ localName: "[es] Human Resources" }),
+      ),
     );
     const socket = await ines.connect();
     for (const name of ["[es] Human Resources", "HÚMAN resources"]) {
       const ack = await socket.send(channel.id, `/ticket ${name} necesito un día libre`);
-      expect(await ines.get(pathOf(ack))).toMatchObject({ departmentId: id, description: "necesito un día libre" });
+      expect(await ines.get(pathOf(ack))).toMatchObject({
+        departmentId: id,
+        description: "necesito un día libre",
+      });
     }
   });
 

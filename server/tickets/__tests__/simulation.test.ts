@@ -46,13 +46,17 @@ it("forgets no ticket and repeats no reminder over 60 days of replies, nagging, 
   const departments = new Map<string, string[]>();
   for (const agentIds of [agents.slice(0, 3), agents.slice(2, 4), agents.slice(4), []]) {
     const name = `Department ${departments.size}`;
-    departments.set((await ada.post("/admin/departments", { name, acceptsTickets: true, agentIds })).id, agentIds);
+    departments.set(
+      (await ada.post("/admin/departments", { name, acceptsTickets: true, agentIds })).id,
+      agentIds,
+    );
   }
 
   const stories: Story[] = [];
   const absences: { userId: string; from: number; to: number }[] = [];
   const downtimes: { from: number; to: number }[] = [];
-  const isActive = (userId: string, at = now) => !absences.some((each) => each.userId === userId && each.from <= at && at < each.to);
+  const isActive = (userId: string, at = now) =>
+    !absences.some((each) => each.userId === userId && each.from <= at && at < each.to);
   const workersOf = (story: Story) => {
     const own = departments.get(story.departmentId)!.filter((id) => isActive(id) && id !== story.requesterId);
     return own.length > 0 ? own : [ada.id];
@@ -65,13 +69,23 @@ it("forgets no ticket and repeats no reminder over 60 days of replies, nagging, 
   function record(story: Story, status: TicketStatus, isUnanswered = story.activity.at(-1)!.isUnanswered) {
     if (status !== story.status) Object.assign(story, { status, statusSince: now });
     const isAgentsTurn = status === "open" || status === "in_progress";
-    story.activity.push({ at: now, isAgentsTurn, isUnanswered: isUnanswered && isAgentsTurn, isFinished: status === "resolved" });
+    story.activity.push({
+      at: now,
+      isAgentsTurn,
+      isUnanswered: isUnanswered && isAgentsTurn,
+      isFinished: status === "resolved",
+    });
   }
 
   async function raiseOne() {
     const requesterId = pick(requesters.filter((id) => isActive(id)));
     const departmentId = pick([...departments.keys()]);
-    const request = { clientId: `t-${stories.length}`, departmentId, subject: "Help", description: "Please help" };
+    const request = {
+      clientId: `t-${stories.length}`,
+      departmentId,
+      subject: "Help",
+      description: "Please help",
+    };
     const { id } = await raising.fromForm(as(requesterId), request);
     const story: Story = { id, requesterId, departmentId, status: "open", statusSince: now, activity: [] };
     record(story, "open", true);
@@ -81,7 +95,11 @@ it("forgets no ticket and repeats no reminder over 60 days of replies, nagging, 
   async function actOn(story: Story) {
     const agent = as(pick(workersOf(story)));
     const change = async (fields: object) => {
-      const before = await desk.core.db.selectFrom("tickets").select("version").where("id", "=", story.id).executeTakeFirst();
+      const before = await desk.core.db
+        .selectFrom("tickets")
+        .select("version")
+        .where("id", "=", story.id)
+        .executeTakeFirst();
       const after = await changeTicket(desk, agent, story.id, fields);
       story.departmentId = after.departmentId;
       if (after.version !== before!.version) record(story, after.status);
@@ -93,7 +111,11 @@ it("forgets no ticket and repeats no reminder over 60 days of replies, nagging, 
     } else if (roll < 0.45) {
       const asksForAnswer = roll < 0.35;
       await addNote(desk, agent, story.id, { body: "Looking", asksForAnswer });
-      record(story, asksForAnswer ? "waiting_requester" : story.status === "open" ? "in_progress" : story.status, false);
+      record(
+        story,
+        asksForAnswer ? "waiting_requester" : story.status === "open" ? "in_progress" : story.status,
+        false,
+      );
     } else if (roll < 0.5) await addNote(desk, agent, story.id, { body: "Note", internal: true });
     else if (roll < 0.68) await change({ assigneeId: pick(workersOf(story)) });
     else if (roll < 0.73) await change({ departmentId: pick([...departments.keys()]) });
@@ -113,7 +135,8 @@ it("forgets no ticket and repeats no reminder over 60 days of replies, nagging, 
     const run = () => server.app.subjects.tickets.runFollowUp();
     await Promise.all(random() < 0.1 ? [run(), run()] : [run()]);
     for (const story of stories) {
-      const limit = story.status === "resolved" ? 3 * day : story.status === "waiting_requester" ? 7 * day : Infinity;
+      const limit =
+        story.status === "resolved" ? 3 * day : story.status === "waiting_requester" ? 7 * day : Infinity;
       if (now - story.statusSince < limit) continue;
       story.status = "closed";
       story.activity.push({ at: now, isAgentsTurn: false, isUnanswered: false, isFinished: true });
@@ -154,17 +177,23 @@ it("forgets no ticket and repeats no reminder over 60 days of replies, nagging, 
   expect(reminders.filter(({ userId, createdAt }) => !isActive(userId, createdAt))).toEqual([]);
 
   const uptime = (from: number, to: number) =>
-    downtimes.reduce((left, down) => left - Math.max(0, Math.min(to, down.to) - Math.max(from, down.from)), to - from);
+    downtimes.reduce(
+      (left, down) => left - Math.max(0, Math.min(to, down.to) - Math.max(from, down.from)),
+      to - from,
+    );
   const remindersByTicket = groupBy(reminders, ({ ticketId }) => ticketId);
   const faults: string[] = [];
   for (const [index, story] of stories.entries()) {
-    const fault = (what: string, at: number) => faults.push(`#${index + 1} ${what} on day ${(at - start) / day}`);
+    const fault = (what: string, at: number) =>
+      faults.push(`#${index + 1} ${what} on day ${(at - start) / day}`);
     const own = remindersByTicket.get(story.id) ?? [];
     for (const toOne of groupBy(own, ({ userId }) => userId).values())
       for (const [place, { createdAt }] of toOne.entries())
         if (place > 0 && createdAt - toOne[place - 1]!.createdAt < period) fault("reminded twice", createdAt);
 
-    const remindedAt = new Set(own.filter(({ userId }) => userId !== story.requesterId).map(({ createdAt }) => createdAt));
+    const remindedAt = new Set(
+      own.filter(({ userId }) => userId !== story.requesterId).map(({ createdAt }) => createdAt),
+    );
     const moments = [
       ...story.activity.map((state) => ({ at: state.at, state })),
       ...[...remindedAt, now].map((at) => ({ at, state: null })),
@@ -173,7 +202,8 @@ it("forgets no ticket and repeats no reminder over 60 days of replies, nagging, 
     let clockStart = standing.at;
     for (const { at, state } of moments) {
       if (standing.isAgentsTurn && uptime(clockStart, at) > period + hour) fault("forgotten", at);
-      if (!state && remindedAt.has(at) && (standing.isFinished || at - clockStart < period) && at !== now) fault("reminded early", at);
+      if (!state && remindedAt.has(at) && (standing.isFinished || at - clockStart < period) && at !== now)
+        fault("reminded early", at);
       // While the requester is owed an answer, only a reminder restarts the clock.
       if (!(state?.isUnanswered && standing.isUnanswered)) clockStart = at;
       standing = state ?? standing;

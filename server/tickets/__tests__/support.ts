@@ -29,5 +29,11 @@ export async function notified(user: TestClient, kind: string): Promise<any[]> {
 
 /** For calling the ticket functions without HTTP. */
 export function deskOf({ app: { core, hub, subjects } }: TestServer): Desk {
-  return { core, hub, chat: subjects.chat, translations: subjects.translations, push: createPushGateway(core) };
+  return {
+    core,
+    hub,
+    chat: subjects.chat,
+    translations: subjects.translations,
+    push: createPushGateway(core),
+  };
 }

@@ -2,7 +2,20 @@ import type { IssuedCode } from "@business-messaging/contract";
 import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Card, confirm, EmptyState, List, ListRow, Notice, QueryView, Sheet, Text, toast, toastError } from "@/components/ui";
+import {
+  Button,
+  Card,
+  confirm,
+  EmptyState,
+  List,
+  ListRow,
+  Notice,
+  QueryView,
+  Sheet,
+  Text,
+  toast,
+  toastError,
+} from "@/components/ui";
 import { codeSlipsPage } from "@/core/admin/code-slips";
 import { groupDigits } from "@/core/admin/code-text";
 import { namesIn } from "@/core/admin/options";
@@ -38,7 +51,10 @@ export function CodesScreen(): ReactNode {
         {({ items }) => (
           <List
             items={items
-              .map((item) => ({ ...item, name: namesIn(locations, [item.locationId])[0] ?? t("codes.noLocation") }))
+              .map((item) => ({
+                ...item,
+                name: namesIn(locations, [item.locationId])[0] ?? t("codes.noLocation"),
+              }))
               .sort((one, other) => one.name.localeCompare(other.name))}
             keyOf={({ locationId }) => String(locationId)}
             onRefresh={query.refetch}
@@ -69,7 +85,9 @@ function BatchSheet({ location, codes, onClose }: Batch & { onClose: () => void 
 
   async function print(): Promise<void> {
     try {
-      await printPage(await codeSlipsPage({ organization, location, codes, address: apiSettings().serverUrl }));
+      await printPage(
+        await codeSlipsPage({ organization, location, codes, address: apiSettings().serverUrl }),
+      );
     } catch {
       toast(t("codes.printFailed"), { isError: true });
     }

@@ -36,7 +36,17 @@ function Settings({ stored }: { stored: Organization }): ReactNode {
           <DescribedFields
             fields={[
               { kind: "text", name: "name", label: t("name") },
-              { kind: "custom", name: "defaultLanguage", element: <LanguageField name="defaultLanguage" label={t("organization.defaultLanguage")} hint={t("organization.defaultLanguageHint")} /> },
+              {
+                kind: "custom",
+                name: "defaultLanguage",
+                element: (
+                  <LanguageField
+                    name="defaultLanguage"
+                    label={t("organization.defaultLanguage")}
+                    hint={t("organization.defaultLanguageHint")}
+                  />
+                ),
+              },
               {
                 kind: "timeZone",
                 name: "timeZone",

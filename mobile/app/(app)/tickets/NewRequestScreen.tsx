@@ -1,10 +1,4 @@
-import {
-  subjectFrom,
-  textFor,
-  ticketFormSchema,
-  yup,
-  type TicketForm,
-} from "@business-messaging/contract";
+import { subjectFrom, textFor, ticketFormSchema, yup, type TicketForm } from "@business-messaging/contract";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -32,12 +26,24 @@ import { selectTicket } from "@/store/tickets";
 const schema = ticketFormSchema.shape({ photo: yup.mixed<Photo>().nullable() });
 
 /** What the form starts with: a message's words as this member reads them, or a closed ticket's subject. */
-function useStartingValues({ channelId = "", messageId = "", ticketId = "" }: ScreenProps<"NewRequest">["route"]["params"] = {}): TicketForm {
+function useStartingValues({
+  channelId = "",
+  messageId = "",
+  ticketId = "",
+}: ScreenProps<"NewRequest">["route"]["params"] = {}): TicketForm {
   const me = useMe();
   const message = useAppSelector((state) => selectMessage(state, channelId, messageId));
   const earlier = useAppSelector((state) => selectTicket(state, ticketId));
-  const description = message ? (message.senderId === me.id ? message.body : textFor(message, me.language)) : "";
-  return { departmentId: earlier?.departmentId ?? "", subject: earlier?.subject ?? subjectFrom(description), description };
+  const description = message
+    ? message.senderId === me.id
+      ? message.body
+      : textFor(message, me.language)
+    : "";
+  return {
+    departmentId: earlier?.departmentId ?? "",
+    subject: earlier?.subject ?? subjectFrom(description),
+    description,
+  };
 }
 
 export function NewRequestScreen({ route }: ScreenProps<"NewRequest">): ReactNode {
@@ -59,9 +65,20 @@ export function NewRequestScreen({ route }: ScreenProps<"NewRequest">): ReactNod
 
   if (!departments) return <LoadingState />;
   const [first, second] = departments;
-  if (!first) return <EmptyState icon="briefcase-outline" title={t("form.noDepartments")} hint={t("form.noDepartmentsHint")} />;
+  if (!first)
+    return (
+      <EmptyState
+        icon="briefcase-outline"
+        title={t("form.noDepartments")}
+        hint={t("form.noDepartmentsHint")}
+      />
+    );
   return (
-    <Form schema={schema} initialValues={{ ...starting, ...(!second && { departmentId: first.id }), photo: null }} onSubmit={send}>
+    <Form
+      schema={schema}
+      initialValues={{ ...starting, ...(!second && { departmentId: first.id }), photo: null }}
+      onSubmit={send}
+    >
       <Screen width="form" footer={<SubmitButton icon="send" label={t("form.send")} disabled={!isOnline} />}>
         {!isOnline && <Notice tone="amber" icon="cloud-offline-outline" text={t("form.offline")} />}
         <DepartmentField name="departmentId" departments={departments} />

@@ -84,8 +84,8 @@ function OpenTicket({ ticket, messageId }: { ticket: Ticket; messageId?: string 
         {details}
       </Sheet>
       {changing === "status" && <StatusSheet {...sheetProps} />}
-{changing === "assignee" && <AssigneeSheet {...sheetProps} />}
-{changing === "department" && <DepartmentSheet {...sheetProps} />}
+      {changing === "assignee" && <AssigneeSheet {...sheetProps} />}
+      {changing === "department" && <DepartmentSheet {...sheetProps} />}
     </FixedScreen>
   );
 }

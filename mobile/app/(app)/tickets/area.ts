@@ -34,7 +34,11 @@ export const ticketsArea: Area = {
   Resident: CountsWatcher,
   screens: {
     Tickets: { component: TicketsScreen, path: "tickets" },
-    NewRequest: { component: NewRequestScreen, path: "tickets/new", title: (t) => t("form.title", { ns: "tickets" }) },
+    NewRequest: {
+      component: NewRequestScreen,
+      path: "tickets/new",
+      title: (t) => t("form.title", { ns: "tickets" }),
+    },
     TicketThread: { component: TicketThreadScreen, path: "tickets/thread/:channelId" },
     Ticket: { component: TicketScreen, path: "tickets/:ticketId" },
   },

@@ -3,7 +3,18 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { DepartmentLoadCard } from "@/components/tickets/DepartmentLoadCard";
 import { Fact } from "@/components/tickets/Fact";
-import { Card, EmptyState, Form, Notice, NumberField, QueryView, Screen, Section, SubmitButton, toast } from "@/components/ui";
+import {
+  Card,
+  EmptyState,
+  Form,
+  Notice,
+  NumberField,
+  QueryView,
+  Screen,
+  Section,
+  SubmitButton,
+  toast,
+} from "@/components/ui";
 import { useFormat } from "@/core/i18n";
 import { useNow } from "@/hooks/useNow";
 import { adminApi } from "@/services/admin";
@@ -32,8 +43,15 @@ function Reminders({ overview: { followUpHours, lastRunAt } }: { overview: Follo
         <Card>
           <NumberField name="followUpHours" label={t("followUp.hours")} hint={t("followUp.hoursHint")} />
           {dirty && <SubmitButton label={t("common:actions.save")} />}
-          <Fact icon="time-outline" label={lastRunAt ? t("followUp.lastRun", { when: format.dateTime(lastRunAt) }) : t("followUp.neverRun")} />
-          {lastRunAt !== null && now - Date.parse(lastRunAt) > lateAfterMs && <Notice tone="amber" text={t("followUp.late")} />}
+          <Fact
+            icon="time-outline"
+            label={
+              lastRunAt ? t("followUp.lastRun", { when: format.dateTime(lastRunAt) }) : t("followUp.neverRun")
+            }
+          />
+          {lastRunAt !== null && now - Date.parse(lastRunAt) > lateAfterMs && (
+            <Notice tone="amber" text={t("followUp.late")} />
+          )}
         </Card>
       )}
     </Form>
@@ -55,7 +73,11 @@ export function FollowUpScreen(): ReactNode {
               <DepartmentLoadCard key={load.departmentId} load={load} />
             ))}
             {overview.departments.length === 0 && (
-              <EmptyState icon="briefcase-outline" title={t("form.noDepartments")} hint={t("form.noDepartmentsHint")} />
+              <EmptyState
+                icon="briefcase-outline"
+                title={t("form.noDepartments")}
+                hint={t("form.noDepartmentsHint")}
+              />
             )}
           </Section>
         </Screen>

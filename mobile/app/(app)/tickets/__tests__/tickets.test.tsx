@@ -16,7 +16,14 @@ jest.mock("expo-image-picker", () => ({
   launchCameraAsync: jest.fn(),
 }));
 
-const department = { id: "it", orgId: "org", name: "IT", localName: "IT", acceptsTickets: true, agentIds: [sampleUser.id] };
+const department = {
+  id: "it",
+  orgId: "org",
+  name: "IT",
+  localName: "IT",
+  acceptsTickets: true,
+  agentIds: [sampleUser.id],
+};
 const directory = { departments: [department] };
 const subject = "El escáner no funciona";
 
@@ -31,7 +38,12 @@ const ticket: TicketWithThread = {
   assigneeId: null,
   assigneeName: null,
   subject,
-  localSubject: { body: subject, sourceLang: "es", translations: { en: "The scanner is dead" }, translationState: "done" },
+  localSubject: {
+    body: subject,
+    sourceLang: "es",
+    translations: { en: "The scanner is dead" },
+    translationState: "done",
+  },
   description: "No enciende.",
   photoUrl: null,
   status: "open",
@@ -55,7 +67,8 @@ const ticket: TicketWithThread = {
 const page = (...items: unknown[]): [number, unknown] => [200, { items, nextCursor: null }];
 const updated = (changes: Partial<TicketWithThread>) =>
   frameReceived({ type: "ticket.updated", ticket: { ...ticket, ...changes } }, sampleUser.id);
-const press = (role: string, name: string | RegExp) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
+const press = (role: string, name: string | RegExp) =>
+  act(async () => fireEvent.press(screen.getByRole(role, { name })));
 
 // The store waits a moment before it fetches a changed list again.
 beforeEach(() => void jest.useFakeTimers());
@@ -65,7 +78,9 @@ describe("the queue", () => {
   it("shows a change at once, and ignores one that arrives late", async () => {
     answerWith({ "GET /tickets": page(ticket) });
     const { store } = await renderScreen(<TicketsScreen />, { directory });
-    expect(await screen.findByRole("button", { name: /^Ticket #7, The scanner is dead, Open.*Unread: 1$/ })).toBeTruthy();
+    expect(
+      await screen.findByRole("button", { name: /^Ticket #7, The scanner is dead, Open.*Unread: 1$/ }),
+    ).toBeTruthy();
 
     await act(async () => {
       store.dispatch(updated({ version: 4, status: "in_progress", missCount: 2, escalated: true }));
@@ -104,7 +119,11 @@ describe("a new request", () => {
     await press("button", "Send request");
     await waitFor(() => expect(requests).toHaveLength(2));
     expect(requests[1]?.body).toEqual(requests[0]?.body);
-    expect(requests[1]?.body).toMatchObject({ departmentId: "it", subject: "Scanner", description: "It is dead" });
+    expect(requests[1]?.body).toMatchObject({
+      departmentId: "it",
+      subject: "Scanner",
+      description: "It is dead",
+    });
   });
 
   it("asks for the camera only when a photo is wanted, and says what to do if refused", async () => {
@@ -133,9 +152,14 @@ describe("a ticket", () => {
     const requests = answerWith({ "GET /tickets/t1": [200, ticket] });
     await open();
     fireEvent.press(await screen.findByRole("radio", { name: "Internal note" }));
-    fireEvent.changeText(screen.getByPlaceholderText("Only agents and admins see this"), "Check the warranty");
+    fireEvent.changeText(
+      screen.getByPlaceholderText("Only agents and admins see this"),
+      "Check the warranty",
+    );
     await press("button", "Send");
-    await waitFor(() => expect(requests.at(-1)?.body).toMatchObject({ body: "Check the warranty", internal: true }));
+    await waitFor(() =>
+      expect(requests.at(-1)?.body).toMatchObject({ body: "Check the warranty", internal: true }),
+    );
     expect(screen.getByDisplayValue("Check the warranty")).toBeTruthy();
     await press("radio", "Reply");
     expect(screen.queryByDisplayValue("Check the warranty")).toBeNull();
