@@ -23,6 +23,7 @@ export interface ClientUses extends SendQueueUses {
   limitReads: RateLimit;
   /** Frames of any kind between two sweeps, past which the socket is closed. */
   maxFramesPerSweep: number;
+  maxSocketsPerMember: number;
 }
 
 /** Counted in sweeps. */
@@ -84,9 +85,13 @@ export class Client {
     if (this.isLeaving || !this.connection.isOpen) return false;
     this.silentSweeps = 0;
     if (++this.framesThisSweep <= this.uses.maxFramesPerSweep) return true;
+    this.turnAway();
+    return false;
+  }
+
+  private turnAway(): void {
     this.refuse(new Refusal("rate_limited"));
     this.leave(closeReasons.flooding);
-    return false;
   }
 
   private receive(data: Buffer, isBinary: boolean): void {
@@ -136,6 +141,7 @@ export class Client {
     if (!caller) throw new Refusal("signed_out");
     if (this.isLeaving || !this.connection.isOpen) return;
     if (hub.revocations !== revocations) return this.authenticate(token);
+    if (hub.socketCountOf(caller.user.id) >= this.uses.maxSocketsPerMember) return this.turnAway();
 
     const { connection, ws, early } = this;
     const identity = { orgId: caller.user.orgId, userId: caller.user.id };

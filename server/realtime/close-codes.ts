@@ -7,5 +7,5 @@ export const closeReasons = {
   eventsMissed: [1012, "Reconnect and catch up"],
   sessionEnded: [sessionEndedCloseCode, "Sign in to continue"],
   neverAuthenticated: [4408, "No auth frame came"],
-  flooding: [4429, "Too many frames"],
+  flooding: [4429, "Too many frames or sockets"],
 } as const;

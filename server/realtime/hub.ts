@@ -23,6 +23,7 @@ export interface SignedInSocket {
 /** The sockets connected to this node. Call it from bus handlers, which run on every node. */
 export interface Hub {
   isConnected(userId: string): boolean;
+  socketCountOf(userId: string): number;
   connectedUserIds(orgId: string): Iterable<string>;
   /** Serialises the frame once. */
   send(userIds: Iterable<string>, frame: ServerFrame): void;
@@ -58,6 +59,7 @@ export function createHub({ bus, rosters, log }: Core): Hub {
   const hub: Hub = {
     sockets,
     isConnected: (userId) => byUser.has(userId),
+    socketCountOf: (userId) => byUser.get(userId)?.length ?? 0,
     connectedUserIds: (orgId) => usersByOrg.get(orgId) ?? [],
     send(userIds, frame) {
       let encoded: Buffer | undefined;

@@ -17,6 +17,7 @@ export interface Sockets {
 const sendRate: Rate = { count: 100, seconds: 10 };
 const readRate: Rate = { count: 200, seconds: 10 };
 const framesPerSweep = 5000;
+const socketsPerMember = 100;
 const defaultSweepMs = 10_000;
 const farewellMs = 1000;
 
@@ -32,6 +33,7 @@ export function acceptSockets(
     limitSends: createRateLimit(config, sendRate),
     limitReads: createRateLimit(config, readRate),
     maxFramesPerSweep: framesPerSweep * Math.max(config.rateLimitFactor, 1),
+    maxSocketsPerMember: socketsPerMember * Math.max(config.rateLimitFactor, 1),
   };
   const clients = new Set<Client>();
   // Compression must stay off: frames are encoded once for all their readers.

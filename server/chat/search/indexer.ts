@@ -12,8 +12,9 @@ import { scopesOfConversation, wordsToIndex } from "./terms";
 import { textIndexes, type IndexEntry } from "./text-index";
 
 const indexEveryMs = 2000;
-const conversationsPerStep = 100;
-const messagesPerStep = 1000;
+const conversationsPerStep = 50;
+/** Sends wait for a step on SQLite, so it is kept short. */
+const messagesPerStep = 250;
 const conversationsPerSweepPage = 2000;
 
 /** Raises how far each conversation is indexed, and locks its row so that two nodes do not index it at once. */
