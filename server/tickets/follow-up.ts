@@ -4,8 +4,8 @@ import { hour } from "../platform/clock";
 import { saveRevisions, stateColumns, takeTurn, type Desk } from "./desk";
 import { Revision } from "./revision";
 
-/** Small enough that a send never waits long behind one. */
-const ticketsPerBatch = 50;
+/** Small enough that a send never waits long behind one. On SQLite it waits for the whole transaction. */
+const batchSizes = { sqlite: 50, postgres: 100 };
 /** A send takes several turns of the event loop, and this lets it have them all between two batches. */
 const restMs = 2;
 
@@ -24,6 +24,7 @@ async function handleBatch(
   orgId: string,
   startedAt: number,
 ): Promise<FollowUpRun & { isLast: boolean }> {
+  const ticketsPerBatch = batchSizes[desk.core.engine];
   const moment = await takeTurn(desk, tx, orgId, null);
 
   async function handle(
