@@ -31,8 +31,8 @@ const WORTH_LOADING_BYTES = 4 * BATCH_BYTES.backlog;
 const WORTH_STARTING_BYTES = 12 * BATCH_BYTES.backlog;
 const SPARE_IDLE_MS = 60_000;
 
-/** The weights, a second copy of the embeddings, and the vocabulary. */
-const memoryOf = ({ files }: ModelReference): number => files.modelBytes * 1.6 + 9 * MEGABYTE;
+/** The weights, a second copy of the embeddings and of the decoder, and the vocabulary. */
+const memoryOf = ({ files }: ModelReference): number => files.modelBytes * 1.75 + 9 * MEGABYTE;
 /** While a model loads, its file, its graph and the runtime's reading of that are in memory too. */
 const loadingMemoryOf = ({ files }: ModelReference): number => files.modelBytes * 3.5;
 const peakMemoryOf = (model: ModelReference): number => memoryOf(model) + loadingMemoryOf(model);

@@ -7,7 +7,7 @@ const NORM_EPSILON = 1e-6;
 const TRANSPOSE_TILE = 64;
 
 /** Activations as bytes: each is its real value times `multiplier`, plus `zeroPoint`. */
-interface Activations {
+export interface Activations {
   bytes: Value;
   multiplier: number;
   zeroPoint: number;
@@ -127,6 +127,6 @@ export class Layers {
           transposed[input * outputs + row] = values[row * inputs + input]!;
       }
     }
-    return this.graph.constant(transposed, [inputs, outputs]);
+    return this.graph.matrix(transposed, [inputs, outputs]);
   }
 }

@@ -17,8 +17,8 @@ const PADDING_BIAS = -10_000;
 const SESSION_OPTIONS: InferenceSession.SessionOptions = {
   // More cores are used by running more children.
   intraOpNumThreads: 1,
-  // The graph is written with fused operators already.
-  graphOptimizationLevel: "disabled",
+  // Only to fold constants: the graph is written with fused operators already.
+  graphOptimizationLevel: "basic",
   // Each session would keep an arena of its own, as large as its largest batch.
   enableCpuMemArena: false,
   enableMemPattern: false,
@@ -50,7 +50,7 @@ function packBatch({ Tensor }: Runtime, sentences: number[][]): Record<keyof typ
     cellOfToken: new Tensor("int32", cellOfToken),
     tokenOfCell: new Tensor("int32", tokenOfCell, [count, columns]),
     paddingBias: new Tensor("float32", paddingBias, [count, 1, 1, columns]),
-    sentences: new Tensor("int32", [...sentences.keys()]),
+    sentences: new Tensor("int64", [...sentences.keys()]),
     maxSteps: new Tensor("int64", [outputCap(longest)], []),
   };
 }

@@ -6,7 +6,7 @@ const { AttributeType } = onnx.AttributeProto;
 /** The name of a value in a graph. An empty name leaves an optional input out. */
 export type Value = string;
 export type ElementType = onnx.TensorProto.DataType;
-export const { BOOL, FLOAT, INT32, INT64 } = DataType;
+export const { BOOL, FLOAT, INT32, INT64, UINT8 } = DataType;
 
 type Data = Float32Array | Int8Array | Uint8Array | Int32Array | BigInt64Array;
 type Attribute = number | number[] | { float: number } | OnnxGraph;
@@ -18,7 +18,7 @@ function elementTypeOf(data: Data): ElementType {
   if (data instanceof Float32Array) return FLOAT;
   if (data instanceof Int8Array) return DataType.INT8;
   if (data instanceof Int32Array) return INT32;
-  return data instanceof BigInt64Array ? INT64 : DataType.UINT8;
+  return data instanceof BigInt64Array ? INT64 : UINT8;
 }
 
 function describeAttribute(name: string, value: Attribute): onnx.IAttributeProto {
@@ -57,12 +57,19 @@ export class OnnxGraph {
   }
 
   constant(data: Data, dims: number[] = [data.length]): Value {
-    // The runtime keeps a second copy of whatever a loop's body holds.
+    // The runtime keeps two more copies of whatever a loop's body holds.
     if (this.parent) return this.parent.constant(data, dims);
     const name = this.newValue();
     const rawData = new Uint8Array(data.buffer, data.byteOffset, data.byteLength);
     this.proto.initializer.push({ name, dims, dataType: elementTypeOf(data), rawData });
     return name;
+  }
+
+  /** The runtime packs a matrix once only if it is a constant of this graph or its parent. Folding a Reshape makes it one. */
+  matrix(data: Int8Array, dims: [number, number]): Value {
+    const { parent } = this;
+    if (!parent?.parent) return this.constant(data, dims);
+    return parent.op("Reshape", [this.constant(data), this.integers(...dims)]);
   }
 
   float(value: number): Value {
@@ -71,6 +78,10 @@ export class OnnxGraph {
 
   byte(value: number): Value {
     return this.constant(Uint8Array.of(value), []);
+  }
+
+  integer(value: number): Value {
+    return this.constant(BigInt64Array.of(BigInt(value)), []);
   }
 
   integers(...values: number[]): Value {
@@ -91,6 +102,13 @@ export class OnnxGraph {
       domain: RUNTIME_OPERATORS.has(opType) ? RUNTIME_DOMAIN : "",
       attribute: Object.entries(attributes).map(([name, value]) => describeAttribute(name, value)),
     });
+  }
+
+  /** Gives the body's outputs after its first: the last of each carried value, then the others stacked by turn. */
+  loop(maxTurns: Value, carried: Value[], body: OnnxGraph): Value[] {
+    const results = body.proto.output.slice(1).map(() => this.newValue());
+    this.node("Loop", [maxTurns, this.op("Cast", [maxTurns], { to: BOOL }), ...carried], results, { body });
+    return results;
   }
 
   newValue(): Value {

@@ -1,8 +1,9 @@
 import { type Architecture, readArchitecture } from "./architecture";
+import { decode, type Embed, MAX_GUESSES } from "./decoder";
 import { Layers } from "./layers";
 import type { MarianFile, QuantizedTensor } from "./marian-file";
-import { BOOL, FLOAT, INT32, INT64, OnnxGraph, type Value } from "./onnx-graph";
-import { MAX_SENTENCE_TOKENS, outputCap, UNKNOWN_TOKEN } from "./tokens";
+import { FLOAT, INT32, INT64, OnnxGraph, type Value } from "./onnx-graph";
+import { MAX_SENTENCE_TOKENS, outputCap } from "./tokens";
 
 /**
  * A batch's tokens lie end to end, so that no matrix product is spent on padding. Only attention needs
@@ -20,15 +21,12 @@ export const GRAPH_INPUTS = {
   /** `[sentences, 1, 1, longest]`: 0 for a token, and a large negative number for padding. */
   paddingBias: [FLOAT, 4],
   /** 0, 1, … for each sentence. */
-  sentences: [INT32, 1],
+  sentences: [INT64, 1],
   maxSteps: [INT64, 0],
 } as const;
 
-/** The chosen tokens, as `[steps, sentences]`. */
+/** The chosen tokens, step by step and then by sentence. What follows a sentence's end token means nothing. */
 export const GRAPH_OUTPUT = "chosen";
-
-const LOGIT_BLOCK = 256;
-const NEVER_CHOSEN = -10_000;
 
 function positionTable(count: number, width: number): Float32Array {
   const half = width / 2;
@@ -43,8 +41,6 @@ function positionTable(count: number, width: number): Float32Array {
   return table;
 }
 
-type Embed = (graph: OnnxGraph, tokens: Value) => Value;
-
 /** The whole translation, encoder and greedy decoding loop, as one graph: a batch takes one call to the runtime. */
 class TranslationGraph {
   readonly main = new OnnxGraph("main");
@@ -52,19 +48,26 @@ class TranslationGraph {
   private readonly model: Architecture;
   private readonly positionEmbeddings: Value;
 
-  constructor(private readonly file: MarianFile) {
+  constructor(file: MarianFile) {
     const { main } = this;
     this.layers = new Layers(main, file);
     this.model = readArchitecture(file);
     const { width, sourceEmbeddings, targetEmbeddings } = this.model;
-    const positionCount = outputCap(MAX_SENTENCE_TOKENS);
+    const positionCount = outputCap(MAX_SENTENCE_TOKENS) + MAX_GUESSES;
     this.positionEmbeddings = main.constant(positionTable(positionCount, width), [positionCount, width]);
     for (const [name, [type, rank]] of Object.entries(GRAPH_INPUTS)) main.input(name, type, rank);
 
     const embedSource = this.embedder(sourceEmbeddings);
     const embedTarget = targetEmbeddings === sourceEmbeddings ? embedSource : this.embedder(targetEmbeddings);
-    this.decode(this.encode(embedSource(main, "tokens")), embedTarget);
-    main.output(GRAPH_OUTPUT, INT64, 2);
+    const chosen = decode(main, {
+      file,
+      model: this.model,
+      embed: embedTarget,
+      positionEmbeddings: this.positionEmbeddings,
+      sources: this.sourcesOf(this.encode(embedSource(main, "tokens"))),
+    });
+    main.node("Identity", [chosen], [GRAPH_OUTPUT], {});
+    main.output(GRAPH_OUTPUT, INT64, 1);
   }
 
   private embedder({ values, shape, multiplier }: QuantizedTensor): Embed {
@@ -75,10 +78,11 @@ class TranslationGraph {
   }
 
   /** From `[tokens, width]` to `[sentences, heads, longest, width / heads]`. */
-  private byHead(value: Value, perm: number[]): Value {
+  private byHead(value: Value): Value {
     const { main, model } = this;
     const grid = main.op("Gather", [value, "tokenOfCell"]);
-    return main.op("Transpose", [main.op("Reshape", [grid, main.integers(0, 0, model.heads, -1)])], { perm });
+    const heads = main.op("Reshape", [grid, main.integers(0, 0, model.heads, -1)]);
+    return main.op("Transpose", [heads], { perm: [0, 2, 1, 3] });
   }
 
   private encode(embedded: Value): Value {
@@ -102,81 +106,11 @@ class TranslationGraph {
     return state;
   }
 
-  /** Each step carries on only the sentences that have not ended, with their last token and their cells. */
-  private decode(encoded: Value, embed: Embed): void {
-    const { main, model } = this;
-    const step = new OnnxGraph("step", main);
-    const layers = new Layers(step, this.file);
-    const position = step.input("position", INT64, 0);
-    step.input("goingOn", BOOL, 0);
-    const open = step.input("open", INT32, 1);
-    const previous = step.input("previous", FLOAT, 2);
-    const bias = step.op("Gather", ["paddingBias", open]);
-
-    let state = step.op("Add", [previous, step.op("Gather", [this.positionEmbeddings, position])]);
-    const cells: Value[] = [];
-    for (const layer of model.decoderLayers) {
-      const forget = step.op("Sigmoid", [layers.dense(state, `${layer}_rnn`, "f")]);
-      const fresh = layers.dense(state, `${layer}_rnn`, "");
-      const difference = step.op("Sub", [step.input(`${layer}_cell`, FLOAT, 2), fresh]);
-      const cell = step.op("Add", [fresh, step.op("Mul", [forget, difference])]);
-      cells.push(cell);
-      state = layers.addAndNormalize(state, step.op("Relu", [cell]), `${layer}_rnn_ffn`);
-
-      const prefix = `${layer}_context`;
-      const source = ["k", "v"].map((part) =>
-        step.op("Gather", [this.byHead(this.layers.dense(encoded, prefix, part), [0, 2, 1, 3]), open]),
-      );
-      const query = step.op("Reshape", [layers.dense(state, prefix, "q"), step.integers(-1, 1, model.width)]);
-      const attended = step.op("MultiHeadAttention", [query, ...source, "", "", bias], {
-        num_heads: model.heads,
-      });
-      const change = layers.dense(step.op("Flatten", [attended]), prefix, "o");
-      state = layers.feedForward(layers.addAndNormalize(state, change, `${prefix}_Wo`), `${layer}_ffn`);
-    }
-
-    const chosen = this.chooseTokens(step, layers, state);
-    // The end token is 0.
-    const unfinished = step.op("Reshape", [step.op("NonZero", [chosen]), step.integers(-1)]);
-    const keep = (value: Value): Value => step.op("Gather", [value, unfinished]);
-    const count = main.op("Shape", ["sentences"]);
-    const ended = main.op("Expand", [main.integers(0), count]);
-    step.output(step.op("Cast", [step.op("Size", [unfinished])], { to: BOOL }), BOOL, 0);
-    step.output(keep(open), INT32, 1);
-    step.output(embed(step, keep(chosen)), FLOAT, 2);
-    for (const cell of cells) step.output(keep(cell), FLOAT, 2);
-    step.output(step.op("ScatterElements", [ended, open, chosen]), INT64, 1);
-
-    const zeros = main.op("ConstantOfShape", [
-      main.op("Concat", [count, main.integers(model.width)], { axis: 0 }),
-    ]);
-    const carried = ["sentences", zeros, ...cells.map(() => zeros)];
-    const always = main.op("Cast", ["maxSteps"], { to: BOOL });
-    main.node(
-      "Loop",
-      ["maxSteps", always, ...carried],
-      [...carried.map(() => main.newValue()), GRAPH_OUTPUT],
-      { body: step },
+  /** What each decoder layer attends to: the source's keys and values. */
+  private sourcesOf(encoded: Value): Value[][] {
+    return this.model.decoderLayers.map((layer) =>
+      ["k", "v"].map((part) => this.byHead(this.layers.dense(encoded, `${layer}_context`, part))),
     );
-  }
-
-  /** The runtime's ArgMax is slow and its ReduceMax is fast, so find the best block of logits first, then look inside it. */
-  private chooseTokens(step: OnnxGraph, layers: Layers, state: Value): Value {
-    const { targetEmbeddings, logitsMultiplier, width } = this.model;
-    const outputs = Math.ceil(targetEmbeddings.values.length / width / LOGIT_BLOCK) * LOGIT_BLOCK;
-    const bias = new Float32Array(outputs).fill(NEVER_CHOSEN);
-    bias.set(this.file.floats("decoder_ff_logit_out_b"));
-    bias[UNKNOWN_TOKEN] = NEVER_CHOSEN;
-
-    const weights = { ...targetEmbeddings, inputs: width, outputs };
-    const logits = layers.multiply(layers.quantize(state, logitsMultiplier), weights, bias);
-    const blocks = step.op("Reshape", [logits, step.integers(0, -1, LOGIT_BLOCK)]);
-    const block = step.op("ArgMax", [step.op("ReduceMax", [blocks], { axes: [2], keepdims: 0 })], {
-      axis: 1,
-    });
-    const inBlock = step.op("ArgMax", [step.op("GatherND", [blocks, block], { batch_dims: 1 })], { axis: 1 });
-    const token = step.op("Add", [step.op("Mul", [block, step.integers(LOGIT_BLOCK)]), inBlock]);
-    return step.op("Reshape", [token, step.integers(-1)]);
   }
 }
 
