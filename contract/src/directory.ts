@@ -88,7 +88,11 @@ export interface Directory {
   areas: Area[];
   locations: Location[];
   departments: Department[];
+  /** Changes whenever any of the above does. */
+  version: string;
 }
+
+export const directoryQuerySchema = yup.object({ version: yup.string().max(100) });
 
 /** The reader's own record, the structure, a name or their channels changed: fetch them again. */
 export type DirectoryFrame = { type: "directory.changed" };

@@ -1,8 +1,10 @@
 import type { Directory, Page, Person } from "@business-messaging/contract";
 import { api } from "./api";
 
-export async function fetchDirectory(): Promise<Directory> {
-  return (await api.get<Directory>("/directory")).data;
+/** Gives `held` itself where that is still current. */
+export async function fetchDirectory(held: Directory | null): Promise<Directory> {
+  const { status, data } = await api.get<Directory>("/directory", { params: { version: held?.version } });
+  return held && status === 204 ? held : data;
 }
 
 export async function searchPeople(params: { q: string; channelId?: string }): Promise<Person[]> {

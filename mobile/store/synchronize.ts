@@ -22,9 +22,11 @@ const prefetched = { channels: 8, messages: 20 };
 
 /** The member's own record and the organization's structure. */
 export const loadAccount: Step = async (dispatch, getState) => {
-  const [user, directory] = await inSession(() => Promise.all([fetchMe(), fetchDirectory()]));
+  const [user, directory] = await inSession(() =>
+    Promise.all([fetchMe(), fetchDirectory(getState().directory)]),
+  );
   dispatch(userUpdated(keepIfSame(getState().session.user ?? undefined, user)));
-  dispatch(directoryLoaded(keepIfSame(getState().directory ?? undefined, directory)));
+  dispatch(directoryLoaded(directory));
 };
 
 function activeChannelId(frame: ServerFrame): string[] {

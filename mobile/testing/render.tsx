@@ -42,6 +42,7 @@ export const sampleDirectory: Directory = {
   areas: [],
   locations: [],
   departments: [],
+  version: "",
 };
 
 const stores: AppStore[] = [];

@@ -1,5 +1,6 @@
 import type { AccountHistory, User, UserCard } from "@business-messaging/contract";
 import type { Core } from "../core";
+import { statement, type Slots } from "../db/statement";
 import { toIso } from "../platform/clock";
 import { byId } from "../platform/collections";
 import { found } from "../platform/refusal";
@@ -8,18 +9,19 @@ import { recentAttempts } from "./attempts";
 
 const entriesShown = 10;
 
+const selectAccounts = statement((slots: Slots<string[]>, db) =>
+  db
+    .selectFrom("users")
+    .leftJoin("signInLocks", "account", "id")
+    .select(["id", "coinBalance", "passwordHash", "lockedUntil"])
+    .where(slots.isAmong("id", (ids) => ids)),
+);
+
 /** Adds to a page of members what the roster does not hold: the lock, the balance and whether there is a password. */
 export async function describeUsers({ db, clock }: Core, members: readonly Member[]): Promise<User[]> {
   if (members.length === 0) return [];
   const ids = members.map(({ id }) => id);
-  const accounts = byId(
-    await db
-      .selectFrom("users")
-      .leftJoin("signInLocks", "account", "id")
-      .select(["id", "coinBalance", "passwordHash", "lockedUntil"])
-      .where("id", "in", ids)
-      .execute(),
-  );
+  const accounts = byId(await selectAccounts(db, ids));
   return members.map((member) => {
     const { coinBalance, passwordHash, lockedUntil } = found(accounts.get(member.id));
     const lockStatus = (lockedUntil ?? 0) > clock.now() ? "locked" : "active";

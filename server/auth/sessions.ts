@@ -1,8 +1,9 @@
-import type { CompiledQuery } from "kysely";
 import type { Core } from "../core";
 import { rowsPerStatement, toFlag } from "../db/columns";
+import { statement, type Slots } from "../db/statement";
 import type { Transaction } from "../db/transaction";
 import type { SessionCaller } from "../http/route";
+import { createBatcher } from "../platform/batcher";
 import { day, minute } from "../platform/clock";
 import { byId } from "../platform/collections";
 import { newId } from "../platform/ids";
@@ -12,30 +13,30 @@ import { digest, newToken } from "./secrets";
 const idleLimit = 90 * day;
 const lastUsePrecision = 5 * minute;
 
-interface SessionRow {
-  id: string;
-  userId: string;
-  lastUsedAt: number;
-  orgId: string;
-  rosterVersion: number;
-}
+const selectSessions = statement((slots: Slots<string[]>, db) =>
+  db
+    .selectFrom("sessions")
+    .innerJoin("users", "users.id", "sessions.userId")
+    .innerJoin("organizations", "organizations.id", "users.orgId")
+    .select(["sessions.id", "tokenHash", "userId", "lastUsedAt", "orgId", "organizations.rosterVersion"])
+    .where(slots.isAmong("tokenHash", (hashes) => hashes)),
+);
 
 export class Sessions {
   /** Uses that are not written yet, by session id. They are saved together, so a request never waits for a write. */
   private readonly unsavedUses = new Map<string, { userId: string; at: number }>();
 
-  /** Built once, since every request runs it. */
-  private readonly sessionQuery: CompiledQuery<SessionRow>;
+  /** Requests that arrive together share a query, which starts after each of them came. */
+  private readonly findByHash = createBatcher(
+    async (hashes: string[]) => {
+      const rows = await selectSessions(this.core.db, hashes);
+      const byHash = new Map(rows.map((row) => [row.tokenHash, row]));
+      return hashes.map((hash) => byHash.get(hash));
+    },
+    { capacity: rowsPerStatement },
+  );
 
-  constructor(private readonly core: Core) {
-    this.sessionQuery = core.db
-      .selectFrom("sessions")
-      .innerJoin("users", "users.id", "sessions.userId")
-      .innerJoin("organizations", "organizations.id", "users.orgId")
-      .select(["sessions.id", "userId", "lastUsedAt", "orgId", "organizations.rosterVersion"])
-      .where("tokenHash", "=", "")
-      .compile();
-  }
+  constructor(private readonly core: Core) {}
 
   async open({ db }: Transaction, userId: string, mayChoosePassword = false): Promise<string> {
     const token = newToken();
@@ -55,9 +56,7 @@ export class Sessions {
   }
 
   async authenticate(token: string): Promise<SessionCaller | null> {
-    const {
-      rows: [session],
-    } = await this.core.db.executeQuery<SessionRow>({ ...this.sessionQuery, parameters: [digest(token)] });
+    const session = await this.findByHash(digest(token));
     if (!session) return null;
     const now = this.core.clock.now();
     const idleFor = now - Math.max(session.lastUsedAt, this.unsavedUses.get(session.id)?.at ?? 0);

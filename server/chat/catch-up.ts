@@ -1,19 +1,20 @@
 import { chatLimits, fieldLimits, type CatchUp, type ChannelCatchUp } from "@business-messaging/contract";
 import type { Caller } from "../http/route";
 import { groupBy } from "../platform/collections";
-import { listChanges } from "./change-log";
+import { changeLister, type Since } from "./change-log";
 import type { ChatContext } from "./context";
-import { givenRows } from "../db/given-rows";
 import { newestWindow, readPage } from "./history";
 import { loadMessages } from "./message-rows";
 import { presentTo } from "./present";
-import { accessColumns, openConversations, visibleToGiven } from "./visibility";
+import { accessColumns, openConversations, visibleToGiven, type Access } from "./visibility";
+
+const listVisibleChanges = changeLister<Since & Access>(accessColumns, visibleToGiven);
 
 /** Everything that the reader missed in each channel since a version: new messages, and changes to older ones. */
 export async function catchUp(
   context: ChatContext,
   reader: Caller,
-  held: readonly { channelId: string; version: number }[],
+  held: readonly Since[],
 ): Promise<CatchUp> {
   const versions = new Map(held.map(({ channelId, version }) => [channelId, version]));
   const open = await openConversations(context.db, reader, versions.keys());
@@ -25,9 +26,8 @@ export async function catchUp(
     ...access,
     version: versions.get(access.channelId)!,
   }));
-  const given = givenRows(context.engine, asked, { ...accessColumns, version: "bigint" });
   const listed = new Map<string, number>();
-  for (const changes of await listChanges(context.db, given, chatLimits.catchUpChanges + 1, visibleToGiven)) {
+  for (const changes of await listVisibleChanges(context.db, asked, chatLimits.catchUpChanges + 1)) {
     const { channelId } = changes;
     if (changes.versions.size <= chatLimits.catchUpChanges) {
       for (const [id, version] of changes.versions) listed.set(id, version);

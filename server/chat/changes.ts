@@ -1,16 +1,15 @@
 import { coinLimits, type ReactionEmoji } from "@business-messaging/contract";
-import { rowsPerStatement } from "../db/columns";
+import { statement, type Slots } from "../db/statement";
 import type { MessageRow } from "../db/tables/chat";
 import type { Transaction } from "../db/transaction";
 import type { Caller } from "../http/route";
-import { byId, chunked, groupBy } from "../platform/collections";
+import { byId, groupBy } from "../platform/collections";
 import { Refusal } from "../platform/refusal";
 import type { SettledText } from "../translation/translations";
 import { checkBody, mentionsIn, undeterminedLanguage } from "./compose";
 import type { ChatContext } from "./context";
 import { channelConversation, takeTimes, type Conversation } from "./conversations";
 import type { MessageChange } from "./events";
-import { givenRows } from "../db/given-rows";
 import {
   detailsOf,
   loadAudiences,
@@ -21,6 +20,14 @@ import {
 } from "./message-rows";
 import { mentionNotices } from "./notices";
 import { byLanguage, viewersOf } from "./visibility";
+
+const setVersions = statement((slots: Slots<{ id: string; version: number }[]>, db) =>
+  db
+    .updateTable("messages")
+    .from(slots.given((versions) => versions, { id: "text", version: "bigint" }))
+    .set((row) => ({ changedAt: row.ref("given.version") }))
+    .whereRef("messages.id", "=", "given.id"),
+);
 
 /** Gives messages a new version, so that catch-up brings them, and tells their readers. */
 async function touch(
@@ -36,31 +43,21 @@ async function touch(
     tx,
     messages.map(({ channelId }) => channelConversation(orgId, channelId)),
   );
-  const versions = messages.map(({ id }, index) => ({ id, version: times[index]! }));
-  await tx.db
-    .updateTable("messages")
-    .from(givenRows(context.engine, versions, { id: "text", version: "bigint" }))
-    .set((row) => ({ changedAt: row.ref("given.version") }))
-    .whereRef("messages.id", "=", "given.id")
-    .execute();
+  await setVersions(
+    tx.db,
+    messages.map(({ id }, index) => ({ id, version: times[index]! })),
+  );
   tx.publish({ type: "chat.messages", change: "changed", orgId, messages });
 }
 
-async function findReplies(
-  tx: Transaction,
-  ids: readonly string[],
-): Promise<Pick<MessageRow, "id" | "channelId" | "replyToId">[]> {
-  const replies = [];
-  for (const chunk of chunked(ids, rowsPerStatement))
-    replies.push(
-      await tx.db
-        .selectFrom("messages")
-        .select(["id", "channelId", "replyToId"])
-        .where("replyToId", "in", chunk)
-        .execute(),
-    );
-  return replies.flat();
-}
+const selectWithReplies = statement((slots: Slots<string[]>, db) => {
+  const among = (column: string) =>
+    db
+      .selectFrom("messages")
+      .select(["id", "channelId", "replyToId", "body"])
+      .where(slots.isAmong(column, (ids) => ids));
+  return among("id").union(among("replyToId"));
+});
 
 /** What to store in a message, or null to leave it as it is. */
 type Revise = (
@@ -89,7 +86,15 @@ function reviseMessage(
       .execute();
     const { orgId, id: channelId } = conversation;
     tx.publish({ type: "chat.messages", change: "changed", orgId, messages: [{ id: messageId, channelId }] });
-    if ("body" in changes) await touch(context, tx, orgId, await findReplies(tx, [messageId]));
+    if ("body" in changes) {
+      const replies = (await selectWithReplies(tx.db, [messageId])).filter(({ id }) => id !== messageId);
+      await touch(
+        context,
+        tx,
+        orgId,
+        replies.map(({ id }) => ({ id, channelId })),
+      );
+    }
     return { ...row, ...changes, changedAt: changedAt! };
   });
 }
@@ -201,11 +206,11 @@ export async function followTranslations(
 ): Promise<void> {
   for (const [orgId, texts] of groupBy(settled, (text) => text.orgId)) {
     const byMessage = groupBy(texts, ({ textId }) => textId);
-    const rows = [...(await loadMessages(tx.db, byMessage.keys())).values()];
+    const rows = await selectWithReplies(tx.db, [...byMessage.keys()]);
 
     // A reader who loaded a message just before its edit or deletion can have asked for the old words again.
     const outdated = byId(
-      rows.filter(({ id, body }) => byMessage.get(id)!.some((text) => text.body !== body)),
+      rows.filter(({ id, body }) => byMessage.get(id)?.some((text) => text.body !== body)),
     );
     if (outdated.size > 0) await context.translations.forget(tx, [...outdated.keys()]);
 
@@ -219,8 +224,8 @@ export async function followTranslations(
       ];
       touched.set(id, { id, channelId, languages: forAll ? undefined : languages });
     };
-    for (const row of rows) add(row, row.id);
-    for (const reply of await findReplies(tx, [...byMessage.keys()])) add(reply, reply.replyToId!);
+    for (const row of rows)
+      for (const id of [row.id, row.replyToId]) if (id && byMessage.has(id)) add(row, id);
     await touch(context, tx, orgId, [...touched.values()]);
   }
 }

@@ -6,6 +6,7 @@ import {
   type PageQuery,
 } from "@business-messaging/contract";
 import { sql } from "kysely";
+import { statement, type Slots } from "../db/statement";
 import { everyoneByName, searchByName } from "../directory/name-search";
 import type { Caller } from "../http/route";
 import { byId, groupBy } from "../platform/collections";
@@ -28,6 +29,14 @@ import {
 
 type Summary = ConversationSummary & Pick<Channel, "awaitingConfirmation">;
 
+const selectAwaiting = statement((slots: Slots<string[]>, db) =>
+  db
+    .selectFrom("recipients")
+    .select(["messageId", "userId", "channelId", "createdAt"])
+    .where("awaiting", "=", sql.lit(1))
+    .where(slots.isAmong("userId", (userIds) => userIds)),
+);
+
 /** For readers of one language, in order, in a fixed number of queries. */
 async function loadSummaries(
   context: ChatContext,
@@ -38,16 +47,10 @@ async function loadSummaries(
   if (places.length === 0) return [];
   const readers = places.map(({ access }) => access);
   const states = await loadReadStates(context, readers);
-  const inChannels = places.filter(({ conversation }) => conversation.kind === "channel");
-  const awaiting =
-    inChannels.length === 0
-      ? []
-      : await context.db
-          .selectFrom("recipients")
-          .select(["messageId", "userId", "channelId", "createdAt"])
-          .where("awaiting", "=", sql.lit(1))
-          .where("userId", "in", [...new Set(inChannels.map(({ access }) => access.userId))])
-          .execute();
+  const inChannels = places.flatMap(({ conversation, access }) =>
+    conversation.kind === "channel" ? access.userId : [],
+  );
+  const awaiting = inChannels.length > 0 ? await selectAwaiting(context.db, [...new Set(inChannels)]) : [];
   const pinned = groupBy(
     awaiting.sort((a, b) => a.createdAt - b.createdAt),
     placeKey,
@@ -122,6 +125,20 @@ export async function readChannel(context: ChatContext, reader: Caller, channelI
   return (await describeChannels(context, reader.roster, [place], reader.user.readsLanguage))[0]!;
 }
 
+const selectDirectOf = statement((slots: Slots<string>, db) => {
+  const where = (column: "firstUserId" | "secondUserId") =>
+    db
+      .selectFrom("conversations")
+      .selectAll()
+      .where(
+        column,
+        "=",
+        slots.value((userId) => userId),
+      )
+      .where("secondUserId", "is not", null);
+  return where("firstUserId").unionAll(where("secondUserId"));
+});
+
 /** In order of id, which new messages cannot shift between one page and the next. */
 export async function listChannels(
   context: ChatContext,
@@ -130,13 +147,7 @@ export async function listChannels(
 ): Promise<Page<Channel>> {
   const { user, roster } = reader;
   const [after = ""] = readCursor(query.cursor, ["string"]) ?? [];
-  const directWhere = (column: "firstUserId" | "secondUserId") =>
-    context.db
-      .selectFrom("conversations")
-      .selectAll()
-      .where(column, "=", user.id)
-      .where("secondUserId", "is not", null);
-  const direct = await directWhere("firstUserId").unionAll(directWhere("secondUserId")).execute();
+  const direct = await selectDirectOf(context.db, user.id);
   const all: Conversation[] = [
     ...roster.channelsOf(user).map(({ id }) => channelConversation(user.orgId, id)),
     ...direct,

@@ -1,14 +1,14 @@
 import { sql } from "kysely";
 import { v5 as nameBasedId } from "uuid";
-import { rowsPerStatement } from "../db/columns";
+import { inLockOrder } from "../db/lock-order";
+import { everyRow, namesOf, statement, type Slots } from "../db/statement";
 import type { Queries } from "../db/tables";
 import type { ConversationRow } from "../db/tables/chat";
 import type { Transaction } from "../db/transaction";
-import { chunked, groupBy } from "../platform/collections";
+import { groupBy } from "../platform/collections";
 import { newId } from "../platform/ids";
 import type { Roster } from "../roster/roster";
 import type { ChatContext } from "./context";
-import { everyRow, givenRows, inLockOrder } from "../db/given-rows";
 
 export type Conversation = Omit<ConversationRow, "clock">;
 
@@ -21,7 +21,6 @@ const columnTypes = {
   departmentId: "text",
   clock: "bigint",
 } as const;
-const columnNames = Object.keys(columnTypes) as (keyof ConversationRow)[];
 const nobody = { firstUserId: null, secondUserId: null, departmentId: null };
 const threadPrefix = "thread-";
 
@@ -51,6 +50,13 @@ export function isThreadId(channelId: string): boolean {
   return channelId.startsWith(threadPrefix);
 }
 
+export const selectConversations = statement((slots: Slots<readonly string[]>, db) =>
+  db
+    .selectFrom("conversations")
+    .selectAll()
+    .where(slots.isAmong("id", (ids) => ids)),
+);
+
 /** Those that exist in the roster's organization, by id. Admin-made channels cost no query. */
 export async function findConversations(
   db: Queries,
@@ -64,39 +70,20 @@ export async function findConversations(
     if (roster.structure.channels.has(id)) conversations.set(id, channelConversation(orgId, id));
     else stored.push(id);
   }
-  for (const chunk of chunked(stored, rowsPerStatement)) {
-    const rows = await db.selectFrom("conversations").selectAll().where("id", "in", chunk).execute();
-    for (const { clock: _, ...row } of rows) if (row.orgId === orgId) conversations.set(row.id, row);
-  }
+  const rows = stored.length > 0 ? await selectConversations(db, stored) : [];
+  for (const { clock: _, ...row } of rows) if (row.orgId === orgId) conversations.set(row.id, row);
   return conversations;
 }
 
-/**
- * Gives one time for each entry, rising within a conversation whatever the wall clock does. The rows stay locked until the
- * commit, so on any number of nodes the order of these times is the order of commits. A missing row is made here.
- */
-export async function takeTimes(
-  { engine, clock }: Pick<ChatContext, "engine" | "clock">,
-  tx: Transaction,
-  entries: readonly Conversation[],
-): Promise<number[]> {
-  if (entries.length === 0) return [];
-  const before = clock.now() - 1;
-  const groups = groupBy(entries, ({ id }) => id);
-  const wanted = [...groups.values()].map((group) => ({ ...group[0]!, clock: before + group.length }));
-  const advanced = sql<number>`conversations.clock + excluded.clock - ${before}`;
-  const rows = await tx.db
+/** Each wanted clock is `before` plus the number of times to take. */
+const advanceClocks = statement((slots: Slots<{ wanted: ConversationRow[]; before: number }>, db) => {
+  const advanced = sql<number>`conversations.clock + excluded.clock - ${slots.value(({ before }) => before)}`;
+  return db
     .insertInto("conversations")
-    .columns(columnNames)
+    .columns(namesOf(columnTypes))
     .expression(
-      tx.db
-        .selectFrom(
-          givenRows(
-            engine,
-            inLockOrder(wanted, ({ id }) => id),
-            columnTypes,
-          ),
-        )
+      db
+        .selectFrom(slots.given(({ wanted }) => wanted, columnTypes))
         .selectAll()
         .where(everyRow),
     )
@@ -105,8 +92,23 @@ export async function takeTimes(
         clock: sql`case when ${advanced} > excluded.clock then ${advanced} else excluded.clock end`,
       }),
     )
-    .returning(["id", "clock"])
-    .execute();
+    .returning(["id", "clock"]);
+});
+
+/**
+ * Gives one time for each entry, rising within a conversation whatever the wall clock does. The rows stay locked until the
+ * commit, so on any number of nodes the order of these times is the order of commits. A missing row is made here.
+ */
+export async function takeTimes(
+  { clock }: Pick<ChatContext, "clock">,
+  tx: Transaction,
+  entries: readonly Conversation[],
+): Promise<number[]> {
+  if (entries.length === 0) return [];
+  const before = clock.now() - 1;
+  const groups = groupBy(entries, ({ id }) => id);
+  const wanted = [...groups.values()].map((group) => ({ ...group[0]!, clock: before + group.length }));
+  const rows = await advanceClocks(tx.db, { wanted: inLockOrder(wanted, ({ id }) => id), before });
   const last = new Map(rows.map(({ id, clock }) => [id, clock - groups.get(id)!.length]));
   return entries.map(({ id }) => {
     const time = last.get(id)! + 1;

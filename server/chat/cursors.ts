@@ -1,13 +1,14 @@
 import { sql } from "kysely";
+import { inLockOrder } from "../db/lock-order";
+import { everyRow, statement, type Slots } from "../db/statement";
 import type { Transaction } from "../db/transaction";
+import { createBatcher } from "../platform/batcher";
 import { groupBy } from "../platform/collections";
 import { Refusal } from "../platform/refusal";
-import { createBatcher } from "./batcher";
 import type { Identity } from "./chat";
 import type { Composed } from "./compose";
 import type { ChatContext } from "./context";
 import { findConversations } from "./conversations";
-import { everyRow, givenRows, inLockOrder } from "../db/given-rows";
 import { accessColumns, accessOf, visibleToGiven, type Access } from "./visibility";
 
 interface Place {
@@ -32,16 +33,10 @@ function furthest<Each extends Read>(reads: readonly Each[]): Each[] {
   return inLockOrder(latest, ([key]) => key).map(([, read]) => read);
 }
 
-/** Moves cursors forward, never back. Answers with those that passed someone else's message. */
-async function storeCursors(
-  { engine }: ChatContext,
-  tx: Transaction,
-  reads: readonly Read[],
-): Promise<Read[]> {
-  if (reads.length === 0) return [];
-  const { rows } = await sql<Read & { passed: 1 | null }>`
+const upsertCursors = statement(
+  (slots: Slots<readonly Read[]>) => sql<Read & { passed: 1 | null }>`
     insert into "readCursors" ("userId", "channelId", "lastReadAt", "previousReadAt")
-    select *, 0 from ${givenRows(engine, reads, readColumns)} where ${everyRow}
+    select *, 0 from ${slots.given((reads) => reads, readColumns)} where ${everyRow}
     on conflict ("channelId", "userId") do update
       set "lastReadAt" = excluded."lastReadAt", "previousReadAt" = "readCursors"."lastReadAt"
       where excluded."lastReadAt" > "readCursors"."lastReadAt"
@@ -51,19 +46,29 @@ async function storeCursors(
         and messages."createdAt" > "previousReadAt" and messages."createdAt" <= "lastReadAt"
         and coalesce(messages."senderId", '') <> "userId"
       order by messages."createdAt" limit 1
-    ) as passed`.execute(tx.db);
+    ) as passed`,
+);
+
+/** Moves cursors forward, never back. Answers with those that passed someone else's message. */
+async function storeCursors(tx: Transaction, reads: readonly Read[]): Promise<Read[]> {
+  if (reads.length === 0) return [];
+  const rows = await upsertCursors(tx.db, reads);
   return rows.filter(({ passed }) => passed).map(({ passed: _, ...read }) => read);
 }
 
-/** Counts the targeted messages that these reads cover toward their reach. */
-async function countReads({ engine }: ChatContext, tx: Transaction, reads: readonly Read[]): Promise<void> {
-  if (reads.length === 0) return;
-  const { rows } = await sql<{ messageId: string; senderId: string }>`
+const markRecipientsRead = statement(
+  (slots: Slots<readonly Read[]>) => sql<{ messageId: string; senderId: string }>`
     update recipients set unread = 0
-    from ${givenRows(engine, reads, readColumns)}
+    from ${slots.given((reads) => reads, readColumns)}
     where recipients.unread = 1 and recipients."userId" = given."userId"
       and recipients."channelId" = given."channelId" and recipients."createdAt" <= given.through
-    returning "messageId", "senderId"`.execute(tx.db);
+    returning "messageId", "senderId"`,
+);
+
+/** Counts the targeted messages that these reads cover toward their reach. */
+async function countReads(tx: Transaction, reads: readonly Read[]): Promise<void> {
+  if (reads.length === 0) return;
+  const rows = await markRecipientsRead(tx.db, reads);
   const messages = [...new Map(rows.map((row) => [row.messageId, row])).values()];
   if (messages.length > 0) tx.publish({ type: "chat.reach", messages });
 }
@@ -83,8 +88,8 @@ export async function moveSendersCursors(
       return { ...access, through: Math.min(seen, createdAt), standsOn: seen >= createdAt ? id : undefined };
     }),
   );
-  const passed = await storeCursors(context, tx, reads);
-  await countReads(context, tx, passed);
+  const passed = await storeCursors(tx, reads);
+  await countReads(tx, passed);
   if (passed.length > 0) await context.push.markRead(tx, passed);
   const behind = reads.filter(({ standsOn }) => !standsOn);
   if (behind.length > 0) tx.publish({ type: "chat.summaries", change: "cursors", readers: behind });
@@ -96,12 +101,23 @@ interface ReadRequest extends Identity {
   messageId: string;
 }
 
+type AllowedRead = Access & { index: number; messageId: string };
+
+const selectTimesRead = statement(
+  (slots: Slots<AllowedRead[]>) => sql<Access & { index: number; through: number | null }>`
+    select "userId", "channelId", "seesInternal", "index", (
+      select case when messages."channelId" = given."channelId" then messages."createdAt" end
+      from messages where messages.id = given."messageId" and ${visibleToGiven}
+    ) as through
+    from ${slots.given((reads) => reads, { ...accessColumns, index: "bigint", messageId: "text" })}`,
+);
+
 async function markAllRead(
   context: ChatContext,
   tx: Transaction,
   requests: ReadRequest[],
 ): Promise<(Access | Refusal)[]> {
-  const allowed: (Access & { index: number; messageId: string })[] = [];
+  const allowed: AllowedRead[] = [];
   const numbered = requests.map((request, index) => ({ ...request, index }));
   for (const [orgId, own] of groupBy(numbered, (request) => request.orgId)) {
     const roster = await context.rosters.current(orgId, tx);
@@ -112,23 +128,16 @@ async function markAllRead(
     );
     for (const { userId, channelId, messageId, index } of own) {
       const access = accessOf({ user: roster.users.get(userId)!, roster }, conversations.get(channelId));
-      if (access) allowed.push({ ...access, index, messageId: messageId.toWellFormed() });
+      if (access) allowed.push({ ...access, index, messageId });
     }
   }
-  const { rows } = await sql<Access & { index: number; through: number | null }>`
-    select "userId", "channelId", "seesInternal", "index", (
-      select case when messages."channelId" = given."channelId" then messages."createdAt" end
-      from messages where messages.id = given."messageId" and ${visibleToGiven}
-    ) as through
-    from ${givenRows(context.engine, allowed, { ...accessColumns, index: "bigint", messageId: "text" })}`.execute(
-    tx.db,
-  );
+  const rows = await selectTimesRead(tx.db, allowed);
 
   const reads = furthest(
     rows.map(({ index: _, through, ...access }) => ({ ...access, through: through ?? 0 })),
   );
   if (reads.length > 0) {
-    await countReads(context, tx, await storeCursors(context, tx, reads));
+    await countReads(tx, await storeCursors(tx, reads));
     await context.push.markRead(tx, reads);
     tx.publish({ type: "chat.summaries", change: "cursors", readers: reads });
   }

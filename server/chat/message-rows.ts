@@ -1,10 +1,11 @@
 import type { Message } from "@business-messaging/contract";
 import { sql } from "kysely";
 import type { Json } from "../db/columns";
+import { statement, type Slots } from "../db/statement";
 import type { Queries } from "../db/tables";
 import type { MessageRow } from "../db/tables/chat";
 import type { Caller } from "../http/route";
-import { byId, chunked } from "../platform/collections";
+import { byId } from "../platform/collections";
 import { found } from "../platform/refusal";
 import type { SourceText } from "../translation/translations";
 import { openConversations, visibleTo, type OpenConversation } from "./visibility";
@@ -27,32 +28,35 @@ export function sourceTextOf(orgId: string, { id, body, sourceLang, channelId }:
   return { kind: "message", textId: id, orgId, body, sourceLang, lane: channelId };
 }
 
-const idsPerStatement = 2000;
+const selectMessages = statement((slots: Slots<string[]>, db) =>
+  db
+    .selectFrom("messages")
+    .selectAll()
+    .where(slots.isAmong("id", (ids) => ids)),
+);
 
 /** By id, with no check of who may see them. */
 export async function loadMessages(db: Queries, ids: Iterable<string>): Promise<Map<string, MessageRow>> {
-  const rows: MessageRow[] = [];
-  for (const chunk of chunked([...new Set(ids)], idsPerStatement))
-    rows.push(...(await db.selectFrom("messages").selectAll().where("id", "in", chunk).execute()));
-  return byId(rows);
+  const wanted = [...ids];
+  return byId(wanted.length > 0 ? await selectMessages(db, wanted) : []);
 }
+
+const selectAudiences = statement((slots: Slots<string[]>, db) =>
+  db
+    .selectFrom("recipients")
+    .select(["messageId", "userId"])
+    .where(slots.isAmong("messageId", (ids) => ids)),
+);
 
 /** The user ids in each audience that these messages have, by `audienceId`. */
 export async function loadAudiences(
   db: Queries,
   messages: readonly Pick<MessageRow, "audienceId">[],
 ): Promise<Map<string | null, Set<string>>> {
-  const audiences = new Map<string | null, Set<string>>();
-  const ids = new Set(messages.flatMap(({ audienceId }) => audienceId ?? []));
-  for (const id of ids) audiences.set(id, new Set());
-  for (const chunk of chunked([...ids], idsPerStatement)) {
-    const rows = await db
-      .selectFrom("recipients")
-      .select(["messageId", "userId"])
-      .where("messageId", "in", chunk)
-      .execute();
-    for (const { messageId, userId } of rows) audiences.get(messageId)!.add(userId);
-  }
+  const ids = messages.flatMap(({ audienceId }) => audienceId ?? []);
+  const audiences = new Map<string | null, Set<string>>(ids.map((id) => [id, new Set()]));
+  const rows = ids.length > 0 ? await selectAudiences(db, ids) : [];
+  for (const { messageId, userId } of rows) audiences.get(messageId)!.add(userId);
   return audiences;
 }
 
@@ -60,32 +64,31 @@ export interface VisibleMessage extends OpenConversation {
   row: MessageRow;
 }
 
+const selectAddressedTo = statement((slots: Slots<{ ids: readonly string[]; userId: string }>, db) =>
+  db
+    .selectFrom("messages")
+    .selectAll()
+    .where(slots.isAmong("id", ({ ids }) => ids))
+    // Whether they see internal notes depends on the conversation, which is known only afterwards.
+    .where(visibleTo({ userId: slots.value(({ userId }) => userId), seesInternal: sql.lit(1) })),
+);
+
 /** Those of the messages that the reader may see. */
 export async function findVisible(
   db: Queries,
   reader: Caller,
   ids: readonly string[],
 ): Promise<VisibleMessage[]> {
-  const visible: VisibleMessage[] = [];
-  for (const chunk of chunked(ids, idsPerStatement)) {
-    const rows = await db
-      .selectFrom("messages")
-      .selectAll()
-      .where("id", "in", chunk)
-      // Whether they see internal notes depends on the conversation, which is known only afterwards.
-      .where(visibleTo({ userId: reader.user.id, seesInternal: sql.lit(1) }))
-      .execute();
-    const open = await openConversations(
-      db,
-      reader,
-      rows.map(({ channelId }) => channelId),
-    );
-    for (const row of rows) {
-      const place = open.get(row.channelId);
-      if (place && row.internal <= place.access.seesInternal) visible.push({ row, ...place });
-    }
-  }
-  return visible;
+  const rows = ids.length > 0 ? await selectAddressedTo(db, { ids, userId: reader.user.id }) : [];
+  const open = await openConversations(
+    db,
+    reader,
+    rows.map(({ channelId }) => channelId),
+  );
+  return rows.flatMap((row) => {
+    const place = open.get(row.channelId);
+    return place && row.internal <= place.access.seesInternal ? { row, ...place } : [];
+  });
 }
 
 export async function requireVisible(db: Queries, reader: Caller, id: string): Promise<VisibleMessage> {

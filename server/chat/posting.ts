@@ -1,6 +1,7 @@
 import type { BusEvent } from "../db/bus";
 import { toFlag } from "../db/columns";
-import type { MessageRow } from "../db/tables/chat";
+import { everyRow, namesOf, statement, type Slots } from "../db/statement";
+import type { MessageRow, RecipientRow } from "../db/tables/chat";
 import type { Transaction } from "../db/transaction";
 import { byId, groupBy } from "../platform/collections";
 import { Refusal } from "../platform/refusal";
@@ -11,7 +12,6 @@ import type { ChatContext } from "./context";
 import { findConversations, takeTimes, type Conversation } from "./conversations";
 import { moveSendersCursors } from "./cursors";
 import { contentsAtHand } from "./events";
-import { everyRow, givenRows } from "../db/given-rows";
 import { loadAudiences, loadMessages, sourceTextOf, storeDetails } from "./message-rows";
 import { noticesOf } from "./notices";
 import { byLanguage } from "./visibility";
@@ -36,9 +36,41 @@ const newMessageColumns = {
   details: "text",
 } as const;
 
+const recipientColumns = {
+  messageId: "text",
+  userId: "text",
+  senderId: "text",
+  channelId: "text",
+  createdAt: "bigint",
+  unread: "bigint",
+  awaiting: "bigint",
+  confirmed: "bigint",
+} as const;
+
+const insertNewMessages = statement((slots: Slots<MessageRow[]>, db) =>
+  db
+    .insertInto("messages")
+    .columns(namesOf(newMessageColumns))
+    .expression(
+      db
+        .selectFrom(slots.given((rows) => rows, newMessageColumns))
+        .selectAll()
+        .where(everyRow),
+    )
+    .onConflict((conflict) => conflict.columns(["senderId", "clientId"]).doNothing())
+    .returning("id"),
+);
+
+const insertRecipients = statement((slots: Slots<RecipientRow[]>, db) =>
+  db
+    .insertInto("recipients")
+    .columns(namesOf(recipientColumns))
+    .expression(db.selectFrom(slots.given((rows) => rows, recipientColumns)).selectAll()),
+);
+
 /** Gives each row its time, and answers with those stored: a clientId that its sender has used before is passed over. */
 export async function insertMessages<Entry extends { row: MessageRow; conversation: Conversation }>(
-  context: Pick<ChatContext, "engine" | "clock">,
+  context: Pick<ChatContext, "clock">,
   tx: Transaction,
   entries: readonly Entry[],
 ): Promise<Entry[]> {
@@ -49,50 +81,20 @@ export async function insertMessages<Entry extends { row: MessageRow; conversati
     entries.map(({ conversation }) => conversation),
   );
   const rows = entries.map(({ row }, index) => Object.assign(row, { createdAt: times[index]! }));
-  const inserted = await tx.db
-    .insertInto("messages")
-    .columns(Object.keys(newMessageColumns) as (keyof MessageRow)[])
-    .expression(
-      tx.db
-        .selectFrom(givenRows(context.engine, rows, newMessageColumns))
-        .selectAll()
-        .where(everyRow),
-    )
-    .onConflict((conflict) => conflict.columns(["senderId", "clientId"]).doNothing())
-    .returning("id")
-    .execute();
-  const stored = byId(inserted);
+  const stored = byId(await insertNewMessages(tx.db, rows));
   return entries.filter(({ row }) => stored.has(row.id));
 }
 
-async function storeAudiences(
-  { engine }: ChatContext,
-  tx: Transaction,
-  stored: readonly Composed[],
-): Promise<void> {
+async function storeAudiences(tx: Transaction, stored: readonly Composed[]): Promise<void> {
   for (const { row, details, viewers, conversation } of stored) {
     if (row.audienceId !== row.id) continue;
     const { id: messageId, senderId, channelId, createdAt } = row;
-    const audience = viewers.map(({ id: userId }) => {
+    const audience = viewers.map(({ id: userId }): RecipientRow => {
       const unread = toFlag(userId !== senderId);
       const awaiting = details.asksConfirmation ? unread : 0;
-      return { messageId, userId, senderId, channelId, createdAt, unread, awaiting, confirmed: 0 };
+      return { messageId, userId, senderId: senderId!, channelId, createdAt, unread, awaiting, confirmed: 0 };
     });
-    const columns = {
-      messageId: "text",
-      userId: "text",
-      senderId: "text",
-      channelId: "text",
-      createdAt: "bigint",
-      unread: "bigint",
-      awaiting: "bigint",
-      confirmed: "bigint",
-    } as const;
-    await tx.db
-      .insertInto("recipients")
-      .columns(Object.keys(columns) as (keyof typeof columns)[])
-      .expression(tx.db.selectFrom(givenRows(engine, audience, columns)).selectAll())
-      .execute();
+    await insertRecipients(tx.db, audience);
     const userIds = audience.filter(({ awaiting }) => awaiting).map(({ userId }) => userId);
     if (userIds.length > 0)
       tx.publish({
@@ -188,7 +190,7 @@ export async function postMessages(
     checked.filter((each): each is Composed => !(each instanceof Refusal)),
   );
   if (stored.length > 0) {
-    await storeAudiences(context, tx, stored);
+    await storeAudiences(tx, stored);
     const owed = stored
       .filter(({ row }) => row.body)
       .map(({ row, viewers }) => ({

@@ -1,22 +1,17 @@
 import { chatLimits, type ReadState } from "@business-messaging/contract";
 import { sql } from "kysely";
+import { statement, type Slots } from "../db/statement";
 import { toIso } from "../platform/clock";
 import type { ChatContext } from "./context";
-import { givenRows } from "../db/given-rows";
 import { orderedLimit } from "./ordered-limit";
 import { accessColumns, visibleToGiven, type Access } from "./visibility";
 
-/** The spec's unread rule for each reader, in order, from one statement. */
-export async function loadReadStates(
-  { db, engine }: ChatContext,
-  readers: readonly Access[],
-): Promise<{ state: ReadState; lastMessageId: string | null }[]> {
-  if (readers.length === 0) return [];
+const selectReadStates = statement((slots: Slots<readonly Access[]>) => {
   const lastReadAt = sql`(
     select "lastReadAt" from "readCursors"
     where "readCursors"."channelId" = given."channelId" and "readCursors"."userId" = given."userId")`;
   const visible = sql`messages where messages."channelId" = given."channelId" and ${visibleToGiven}`;
-  const { rows } = await sql<{ lastReadAt: number | null; unreadCount: number; newest: string | null }>`
+  return sql<{ lastReadAt: number | null; unreadCount: number; newest: string | null }>`
     select ${lastReadAt} as "lastReadAt",
       (select count(*) from (
         select 1 from ${visible}
@@ -26,7 +21,16 @@ export async function loadReadStates(
       ) as unread) as "unreadCount",
       (select messages."createdAt" || ' ' || messages.id from ${visible}
         order by messages."createdAt" desc limit 1) as newest
-    from ${givenRows(engine, readers, accessColumns)}`.execute(db);
+    from ${slots.given((readers) => readers, accessColumns)}`;
+});
+
+/** The spec's unread rule for each reader, in order, from one statement. */
+export async function loadReadStates(
+  { db }: ChatContext,
+  readers: readonly Access[],
+): Promise<{ state: ReadState; lastMessageId: string | null }[]> {
+  if (readers.length === 0) return [];
+  const rows = await selectReadStates(db, readers);
   return rows.map(({ lastReadAt, unreadCount, newest }) => {
     const [createdAt, lastMessageId = null] = newest?.split(" ") ?? [];
     const countedThrough = createdAt ? toIso(Number(createdAt)) : null;

@@ -1,10 +1,10 @@
 import { parseCommand, type CommandName, type SendRequest } from "@business-messaging/contract";
 import type { Transaction } from "../db/transaction";
 import type { Caller } from "../http/route";
+import { createBatcher } from "../platform/batcher";
 import { groupBy } from "../platform/collections";
 import { Refusal } from "../platform/refusal";
 import type { Roster } from "../roster/roster";
-import { createBatcher } from "./batcher";
 import type { Chat, ChatInbox, CommandHandler, Identity, Posted, SendOutcome, ThreadReplyHook } from "./chat";
 import { checkBody, type Outgoing } from "./compose";
 import type { ChatContext } from "./context";

@@ -4,6 +4,7 @@ import pg from "pg";
 import type { Logger } from "pino";
 import { repeat } from "../platform/repeat";
 import type { Bus, BusEvent } from "./bus";
+import { statement, type Slots } from "./statement";
 import type { Queries } from "./tables";
 
 /** Carries events to the other nodes on a PostgreSQL database. */
@@ -17,6 +18,11 @@ const channel = "business_messaging";
 const listenerCheckMs = 1000;
 /** A notification holds under 8,000 bytes, and a code point takes up to four. */
 const payloadPart = /[^]{1,1950}/gu;
+
+const notify = statement(
+  (slots: Slots<string[]>) =>
+    sql`select count(pg_notify(${channel}, payload)) from unnest(${slots.value((payloads) => payloads)}::text[]) as payload`,
+);
 
 export async function openRelay(databaseUrl: string, bus: Bus, log: Logger): Promise<Relay> {
   const nodeId = randomBytes(6).toString("hex");
@@ -59,9 +65,7 @@ export async function openRelay(databaseUrl: string, bus: Bus, log: Logger): Pro
     async announce(tx, events) {
       const parts = JSON.stringify(events).match(payloadPart) ?? [];
       const payloads = parts.map((part, index) => `${nodeId} ${parts.length - 1 - index} ${part}`);
-      await sql`select count(pg_notify(${channel}, payload)) from unnest(${payloads}::text[]) as payload`.execute(
-        tx,
-      );
+      await notify(tx, payloads);
     },
     async close() {
       await watchdog.stop();

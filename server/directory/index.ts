@@ -5,6 +5,7 @@ import type { Core } from "../core";
 import type { Subject } from "../http/route";
 import type { PushGateway } from "../notifications/push-gateway";
 import type { Translations } from "../translation/translations";
+import { directoryRoute } from "./directory-route";
 import { importRoutes } from "./import/routes";
 import { foundOrganization, organizationRoutes } from "./organizations";
 import { peopleRoutes, userCommand } from "./people";
@@ -24,7 +25,8 @@ export function createDirectory(
   chat.onCommand("user", userCommand(core));
   return {
     routes: [
-      ...organizationRoutes(core, auth, translations),
+      directoryRoute(translations),
+      ...organizationRoutes(core, auth),
       ...userRoutes(core, auth),
       ...structureRoutes(core, translations),
       ...peopleRoutes(core),

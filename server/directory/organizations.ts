@@ -1,7 +1,6 @@
 import {
   organizationSchema,
   setupSchema,
-  type Directory,
   type NewOrganization,
   type OrganizationCounts,
   type SignedIn,
@@ -20,7 +19,6 @@ import { route, type Route } from "../http/route";
 import { newId } from "../platform/ids";
 import { found } from "../platform/refusal";
 import type { Member } from "../roster/roster";
-import type { Translations } from "../translation/translations";
 import { blankProfile, saveProfiles } from "./profiles";
 
 /** Creates an empty organization and gives its first admin. `permit` may refuse, inside the same transaction. */
@@ -49,7 +47,7 @@ export async function foundOrganization(
   });
 }
 
-export function organizationRoutes(core: Core, auth: Auth, translations: Translations): Route[] {
+export function organizationRoutes(core: Core, auth: Auth): Route[] {
   return [
     route("POST", "/setup", {
       access: "public",
@@ -61,19 +59,6 @@ export function organizationRoutes(core: Core, auth: Auth, translations: Transla
           logAttempt(db, { ...attempt, at: core.clock.now(), reason: "password" }),
         );
         return { token: await auth.openSession(admin.id), user: await describeUser(core, admin) };
-      },
-    }),
-    route("GET", "/directory", {
-      access: "member",
-      async handle({ caller: { user, roster } }): Promise<Directory> {
-        const { organization, roles, areas, locations, departments } = roster.structure;
-        return {
-          organization,
-          roles: await translations.withLocalNames([...roles.values()], user.language),
-          areas: [...areas.values()],
-          locations: [...locations.values()],
-          departments: await translations.withLocalNames([...departments.values()], user.language),
-        };
       },
     }),
     route("GET", "/admin/organization", {

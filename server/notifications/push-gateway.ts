@@ -5,8 +5,8 @@ import {
   type NotificationKind,
 } from "@business-messaging/contract";
 import { sql } from "kysely";
-import { givenRows } from "../db/given-rows";
 import type { Core } from "../core";
+import { namesOf, statement, type Slots } from "../db/statement";
 import type { NotificationRow } from "../db/tables/notifications";
 import type { Transaction } from "../db/transaction";
 import { minute } from "../platform/clock";
@@ -26,6 +26,12 @@ export interface Push {
   payload: PushPayload;
 }
 
+interface Read {
+  userId: string;
+  channelId: string;
+  through: number;
+}
+
 export interface PushGateway {
   /** Notes a device's token for a user. */
   register(userId: string, token: string): Promise<void>;
@@ -34,10 +40,7 @@ export interface PushGateway {
   /** Removes the notifications of a deleted message. */
   withdraw(tx: Transaction, messageId: string): Promise<void>;
   /** Marks as seen a user's notifications about a channel (or a ticket's thread) that they have read up to a time. */
-  markRead(
-    tx: Transaction,
-    reads: readonly { userId: string; channelId: string; through: number }[],
-  ): Promise<void>;
+  markRead(tx: Transaction, reads: readonly Read[]): Promise<void>;
 }
 
 /** What all the recipients of one push have in common. */
@@ -74,12 +77,22 @@ const rowColumns = {
   createdAt: "bigint",
   mailDueAt: "bigint",
 } as const;
-const rowColumnNames = sql.raw(
-  Object.keys(rowColumns)
-    .map((name) => `"${name}"`)
-    .join(),
+
+const insertNotifications = statement((slots: Slots<NotificationRow[]>, db) =>
+  db
+    .insertInto("notifications")
+    .columns(namesOf(rowColumns))
+    .expression(db.selectFrom(slots.given((rows) => rows, rowColumns)).selectAll()),
 );
-const readColumns = { userId: "text", channelId: "text", through: "bigint" } as const;
+
+const markSeenThrough = statement(
+  (slots: Slots<{ reads: readonly Read[]; now: number }>) => sql<{ userId: string; id: string }>`
+    update notifications set "readAt" = ${slots.value(({ now }) => now)}, "mailDueAt" = null
+    from ${slots.given(({ reads }) => reads, { userId: "text", channelId: "text", through: "bigint" })}
+    where notifications."readAt" is null and notifications."userId" = given."userId"
+      and notifications."channelId" = given."channelId" and notifications."createdAt" <= given.through
+    returning notifications."userId", notifications.id`,
+);
 
 /** Tells each user's devices which of their notifications no longer count as unread. */
 export function announceCleared(tx: Transaction, rows: readonly { userId: string; id: string }[]): void {
@@ -143,9 +156,7 @@ export function createPushGateway(core: Core): PushGateway {
         const mailDueAt = isMailed ? now + notificationLimits.digestAfterMinutes * minute : null;
         return userIds.map((userId) => ({ ...notice, userId, mailDueAt }));
       });
-      await sql`
-        insert into notifications (${rowColumnNames})
-        select * from ${givenRows(core.engine, rows, rowColumns)}`.execute(tx.db);
+      await insertNotifications(tx.db, rows);
       tx.publish({ type: "notifications.recorded", pushes: recorded });
     },
 
@@ -159,13 +170,7 @@ export function createPushGateway(core: Core): PushGateway {
     },
 
     async markRead(tx, reads) {
-      const { rows } = await sql<{ userId: string; id: string }>`
-        update notifications set "readAt" = ${core.clock.now()}, "mailDueAt" = null
-        from ${givenRows(core.engine, reads, readColumns)}
-        where notifications."readAt" is null and notifications."userId" = given."userId"
-          and notifications."channelId" = given."channelId" and notifications."createdAt" <= given.through
-        returning notifications."userId", notifications.id`.execute(tx.db);
-      announceCleared(tx, rows);
+      announceCleared(tx, await markSeenThrough(tx.db, { reads, now: core.clock.now() }));
     },
   };
 }

@@ -1,21 +1,27 @@
 import type { NotificationSettings, NotificationSettingsChange } from "@business-messaging/contract";
 import type { Core } from "../core";
+import { statement, type Slots } from "../db/statement";
 import type { Queries } from "../db/tables";
 
+const selectSettings = statement((slots: Slots<string>, db) =>
+  db
+    .selectFrom("users")
+    .leftJoin("notificationSettings", "notificationSettings.userId", "users.id")
+    .leftJoin("mutedChannels", "mutedChannels.userId", "users.id")
+    .select(["mutedTopics", "quietStart", "quietEnd", "channelId"])
+    .where(
+      "users.id",
+      "=",
+      slots.value((userId) => userId),
+    ),
+);
+
 export async function readSettings(db: Queries, userId: string): Promise<NotificationSettings> {
-  const row = await db
-    .selectFrom("notificationSettings")
-    .selectAll()
-    .where("userId", "=", userId)
-    .executeTakeFirst();
-  const muted = await db
-    .selectFrom("mutedChannels")
-    .select("channelId")
-    .where("userId", "=", userId)
-    .execute();
+  const rows = await selectSettings(db, userId);
+  const [row] = rows;
   return {
-    mutedTopics: row ? JSON.parse(row.mutedTopics) : [],
-    mutedChannelIds: muted.map(({ channelId }) => channelId),
+    mutedTopics: JSON.parse(row?.mutedTopics ?? "[]"),
+    mutedChannelIds: rows.flatMap(({ channelId }) => channelId ?? []),
     quietHours: row?.quietStart && row.quietEnd ? { start: row.quietStart, end: row.quietEnd } : null,
   };
 }

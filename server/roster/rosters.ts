@@ -1,7 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
 import type { Bus } from "../db/bus";
+import { statement, type Slots } from "../db/statement";
 import type { Queries } from "../db/tables";
 import type { Transaction } from "../db/transaction";
+import { found } from "../platform/refusal";
 import { loadRoster } from "./load";
 import type { Roster } from "./roster";
 
@@ -27,6 +29,17 @@ export interface RosterChange {
 
 type ChangeHook = (tx: Transaction, change: RosterChange) => Promise<void>;
 
+const selectVersion = statement((slots: Slots<string>, db) =>
+  db
+    .selectFrom("organizations")
+    .select("rosterVersion")
+    .where(
+      "id",
+      "=",
+      slots.value((orgId) => orgId),
+    ),
+);
+
 /** Keeps each organization's roster in memory, checked against the version in the database. */
 export class Rosters {
   private readonly cached = new Map<string, Roster>();
@@ -44,12 +57,8 @@ export class Rosters {
 
   /** The roster as it stands now, for one small query. Inside a transaction, pass it. */
   async current(orgId: string, tx?: Transaction): Promise<Roster> {
-    const { rosterVersion } = await (tx?.db ?? this.db)
-      .selectFrom("organizations")
-      .select("rosterVersion")
-      .where("id", "=", orgId)
-      .executeTakeFirstOrThrow();
-    return this.atLeast(orgId, rosterVersion, tx);
+    const [organization] = await selectVersion(tx?.db ?? this.db, orgId);
+    return this.atLeast(orgId, found(organization).rosterVersion, tx);
   }
 
   /** For a caller that knows the version, from its own query or from an event. Costs no query when the cache is that new. */

@@ -1,7 +1,7 @@
 import { baseLanguage, type Translatable } from "@business-messaging/contract";
 import type { Core } from "../core";
-import { rowsPerStatement } from "../db/columns";
-import { chunked, groupBy } from "../platform/collections";
+import { statement, type Slots } from "../db/statement";
+import { groupBy } from "../platform/collections";
 import type { TypedName } from "../roster/roster";
 import { hashSource, toTranslatable } from "./queue/job";
 import type { TranslationWorker } from "./queue/worker";
@@ -16,6 +16,30 @@ export type StoredTexts = Pick<
 export function nameText({ id, orgId, name, nameLang }: TypedName): SourceText {
   return { kind: "name", textId: id, orgId, body: name, sourceLang: nameLang };
 }
+
+const selectInLanguage = statement((slots: Slots<{ textIds: string[]; language: string }>, db) =>
+  db
+    .selectFrom("translations")
+    .select(["textId", "language", "sourceHash", "text", "rough", "failure"])
+    .where(slots.isAmong("textId", ({ textIds }) => textIds))
+    .where(
+      "language",
+      "=",
+      slots.value(({ language }) => language),
+    ),
+);
+
+const selectFinished = statement((slots: Slots<readonly string[]>, db) =>
+  db
+    .selectFrom("translations")
+    .select(["textId", "text"])
+    .where(slots.isAmong("textId", (textIds) => textIds))
+    .where("text", "is not", null),
+);
+
+const deleteTranslations = statement((slots: Slots<readonly string[]>, db) =>
+  db.deleteFrom("translations").where(slots.isAmong("textId", (textIds) => textIds)),
+);
 
 export function createStoredTexts({ db, transact }: Core, worker: TranslationWorker): StoredTexts {
   // A message is asked about once for each of its readers' languages.
@@ -45,18 +69,9 @@ export function createStoredTexts({ db, transact }: Core, worker: TranslationWor
 
   async function read(texts: readonly SourceText[], readerLanguage: string): Promise<Translatable[]> {
     const language = baseLanguage(readerLanguage);
-    const foreignIds = texts.filter(({ sourceLang }) => sourceLang !== language).map(({ textId }) => textId);
-    const pages = await Promise.all(
-      chunked(foreignIds, rowsPerStatement).map((ids) =>
-        db
-          .selectFrom("translations")
-          .select(["textId", "language", "sourceHash", "text", "rough", "failure"])
-          .where("textId", "in", ids)
-          .where("language", "=", language)
-          .execute(),
-      ),
-    );
-    const rows = new Map(pages.flat().map((row) => [row.textId, row]));
+    const textIds = texts.filter(({ sourceLang }) => sourceLang !== language).map(({ textId }) => textId);
+    const stored = textIds.length > 0 ? await selectInLanguage(db, { textIds, language }) : [];
+    const rows = new Map(stored.map((row) => [row.textId, row]));
 
     const missing: OwedText[] = [];
     const results = texts.map((text) => {
@@ -77,12 +92,7 @@ export function createStoredTexts({ db, transact }: Core, worker: TranslationWor
 
     async stored(queries, textIds) {
       if (textIds.length === 0) return new Map();
-      const rows = await queries
-        .selectFrom("translations")
-        .select(["textId", "text"])
-        .where("textId", "in", textIds)
-        .where("text", "is not", null)
-        .execute();
+      const rows = await selectFinished(queries, textIds);
       return new Map(
         [...groupBy(rows, (row) => row.textId)].map(([textId, own]) => [
           textId,
@@ -92,9 +102,7 @@ export function createStoredTexts({ db, transact }: Core, worker: TranslationWor
     },
 
     async forget(tx, textIds) {
-      for (const ids of chunked(textIds, rowsPerStatement)) {
-        await tx.db.deleteFrom("translations").where("textId", "in", ids).execute();
-      }
+      if (textIds.length > 0) await deleteTranslations(tx.db, textIds);
     },
 
     async withLocalNames(records, language) {

@@ -54,7 +54,7 @@ export interface Translations {
     kind: TextKind,
     handle: (tx: Transaction, settled: (SettledText & Translatable)[]) => Promise<void>,
   ): void;
-  /** Every finished translation of up to 500 texts, in any language. Owes nothing. */
+  /** Every finished translation of these texts, in any language. Owes nothing. */
   stored(db: Queries, textIds: readonly string[]): Promise<Map<string, string[]>>;
   /** Puts a subject's names on the page where admins correct translations. The roster's are there already. */
   listNames(kind: NameKind, list: (orgId: string) => Promise<TypedName[]>): void;

@@ -1,12 +1,13 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { sql } from "kysely";
-import { rowsPerStatement } from "../../db/columns";
+import { inLockOrder } from "../../db/lock-order";
+import { everyRow, statement, type Slots } from "../../db/statement";
 import type { Transaction } from "../../db/transaction";
 import { byId, chunked } from "../../platform/collections";
 import { repeat, type RepeatingJob } from "../../platform/repeat";
-import { listChanges } from "../change-log";
+import { changeLister, type Since } from "../change-log";
 import type { ChatContext } from "../context";
-import { everyRow, givenRows, inLockOrder } from "../../db/given-rows";
+import { selectConversations } from "../conversations";
 import { loadMessages } from "../message-rows";
 import { scopesOfConversation, wordsToIndex } from "./terms";
 import { textIndexes, type IndexEntry } from "./text-index";
@@ -18,20 +19,17 @@ const messagesPerStep = 250;
 const conversationsPerSweepPage = 2000;
 
 /** Raises how far each conversation is indexed, and locks its row so that two nodes do not index it at once. */
-async function storeProgress(
-  { engine }: ChatContext,
-  tx: Transaction,
-  progress: readonly { channelId: string; version: number }[],
-): Promise<{ channelId: string; version: number }[]> {
-  const { rows } = await sql<{ channelId: string; version: number }>`
+const storeProgress = statement(
+  (slots: Slots<Since[]>) => sql<Since>`
     insert into "searchProgress" ("channelId", "indexedThrough")
-    select * from ${givenRows(engine, progress, { channelId: "text", version: "bigint" })} where ${everyRow}
+    select * from ${slots.given((progress) => progress, { channelId: "text", version: "bigint" })} where ${everyRow}
     on conflict ("channelId") do update set "indexedThrough" = case
       when excluded."indexedThrough" > "searchProgress"."indexedThrough" then excluded."indexedThrough"
       else "searchProgress"."indexedThrough" end
-    returning "channelId", "indexedThrough" as version`.execute(tx.db);
-  return rows;
-}
+    returning "channelId", "indexedThrough" as version`,
+);
+
+const listChanges = changeLister();
 
 /** Indexes the next changes in each conversation. Answers with those that have more. */
 async function indexStep(
@@ -41,39 +39,28 @@ async function indexStep(
 ): Promise<string[]> {
   const { engine, translations } = context;
   const locked = inLockOrder(channelIds, (id) => id).map((channelId) => ({ channelId, version: 0 }));
-  const given = givenRows(engine, await storeProgress(context, tx, locked), {
-    channelId: "text",
-    version: "bigint",
-  });
-  const changes = await listChanges(tx.db, given, Math.ceil(messagesPerStep / channelIds.length));
+  const progress = await storeProgress(tx.db, locked);
+  const changes = await listChanges(tx.db, progress, Math.ceil(messagesPerStep / channelIds.length));
   const rows = await loadMessages(
     tx.db,
     changes.flatMap(({ versions }) => [...versions.keys()]),
   );
-  const conversations = byId(
-    await tx.db.selectFrom("conversations").selectAll().where("id", "in", channelIds).execute(),
-  );
+  const conversations = byId(await selectConversations(tx.db, channelIds));
 
-  const entries: IndexEntry[] = [];
-  for (const chunk of chunked(
-    [...rows.values()].filter(({ kind }) => kind !== "system"),
-    rowsPerStatement,
-  )) {
-    // Storing a translation changes its message.
-    const translated = await translations.stored(
-      tx.db,
-      chunk.filter(({ changedAt }) => changedAt).map(({ id }) => id),
-    );
-    for (const { id, channelId, createdAt, body } of chunk) {
-      const words = body ? wordsToIndex([body, ...(translated.get(id) ?? [])]) : [];
-      const scopes = words.length > 0 ? scopesOfConversation(conversations.get(channelId)!) : [];
-      entries.push({ channelId, createdAt, terms: [...words, ...scopes].join(" ") });
-    }
-  }
+  const written = [...rows.values()].filter(({ kind }) => kind !== "system");
+  // Storing a translation changes its message.
+  const translated = await translations.stored(
+    tx.db,
+    written.filter(({ changedAt }) => changedAt).map(({ id }) => id),
+  );
+  const entries = written.map(({ id, channelId, createdAt, body }): IndexEntry => {
+    const words = body ? wordsToIndex([body, ...(translated.get(id) ?? [])]) : [];
+    const scopes = words.length > 0 ? scopesOfConversation(conversations.get(channelId)!) : [];
+    return { channelId, createdAt, terms: [...words, ...scopes].join(" ") };
+  });
   if (entries.length > 0) await textIndexes[engine].write(tx.db, entries);
   await storeProgress(
-    context,
-    tx,
+    tx.db,
     changes.map(({ channelId, through }) => ({ channelId, version: through })),
   );
   return changes.filter(({ isPartial }) => isPartial).map(({ channelId }) => channelId);

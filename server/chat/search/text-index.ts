@@ -1,6 +1,6 @@
 import { sql, type Expression } from "kysely";
+import { everyRow, statement, type Slots, type Statement } from "../../db/statement";
 import type { Engine, Queries } from "../../db/tables";
-import { everyRow, givenRows } from "../../db/given-rows";
 import type { SearchTerms } from "./terms";
 
 /** A message is known to the index by its place, which also orders the results. */
@@ -27,7 +27,7 @@ export type Match = Position & { id: string };
 /** The part of search that differs by engine. */
 export interface TextIndex {
   /** Adds entries, or replaces those at the same positions. */
-  write(db: Queries, entries: readonly IndexEntry[]): Promise<void>;
+  write: Statement<readonly IndexEntry[], unknown>;
   /** Newest first. */
   find(db: Queries, query: IndexQuery): Promise<Match[]>;
 }
@@ -41,14 +41,14 @@ const epoch = sql.raw(String(Date.UTC(2045, 0)));
 const numberBits = sql.raw("23");
 
 const sqliteIndex: TextIndex = {
-  async write(db, entries) {
-    // FTS5 starts a new segment whenever row ids stop rising.
-    await sql`
+  // FTS5 starts a new segment whenever row ids stop rising.
+  write: statement(
+    (slots: Slots<readonly IndexEntry[]>) => sql`
       insert or replace into "messageSearch" (rowid, terms)
       select ((given."createdAt" - ${epoch}) << ${numberBits}) + progress.number as position, given.terms
-      from ${givenRows("sqlite", entries, entryColumns)} cross join "searchProgress" as progress using ("channelId")
-      order by position`.execute(db);
-  },
+      from ${slots.given((entries) => entries, entryColumns)} cross join "searchProgress" as progress using ("channelId")
+      order by position`,
+  ),
 
   async find(db, { terms: { words, prefix, scopes }, before, condition, limit }) {
     const quoted = (term: string): string => `"${term}"`;
@@ -77,13 +77,13 @@ const sqliteIndex: TextIndex = {
 const newestEntries = 10_000;
 
 const postgresIndex: TextIndex = {
-  async write(db, entries) {
-    await sql`
+  write: statement(
+    (slots: Slots<readonly IndexEntry[]>) => sql`
       insert into "messageSearch" ("createdAt", "channelId", terms)
       select "createdAt", "channelId", array_to_tsvector(string_to_array(terms, ' '))
-      from ${givenRows("postgres", entries, entryColumns)}
-      on conflict ("createdAt", "channelId") do update set terms = excluded.terms`.execute(db);
-  },
+      from ${slots.given((entries) => entries, entryColumns)}
+      on conflict ("createdAt", "channelId") do update set terms = excluded.terms`,
+  ),
 
   async find(db, { terms: { words, prefix, scopes }, before, condition, limit }) {
     const quoted = (term: string): string => `'${term}'`;

@@ -36,20 +36,22 @@ export interface MessageRow {
   remindedAt: number | null;
 }
 
+/** One of the audience of a targeted message, its sender included. */
+export interface RecipientRow {
+  messageId: string;
+  userId: string;
+  senderId: string;
+  channelId: string;
+  createdAt: number;
+  unread: Flag;
+  awaiting: Flag;
+  confirmed: Flag;
+}
+
 export interface ChatTables {
   conversations: ConversationRow;
   messages: MessageRow;
-  /** The audience of a targeted message, its sender included. */
-  recipients: {
-    messageId: string;
-    userId: string;
-    senderId: string;
-    channelId: string;
-    createdAt: number;
-    unread: Flag;
-    awaiting: Flag;
-    confirmed: Flag;
-  };
+  recipients: RecipientRow;
   readCursors: {
     userId: string;
     channelId: string;

@@ -190,6 +190,29 @@ test("members read the names that admins typed in their own language", async () 
   );
 });
 
+test("the directory is sent again only when something in it has changed", async () => {
+  const { ada, tom, lea, roles } = company;
+  let { version } = await tom.get("/directory");
+  const statusFor = async (reader: typeof tom) =>
+    (await reader.request("GET", `/directory?version=${version}`)).status;
+  expect(await statusFor(tom)).toBe(204);
+  await eventually(async () => expect(await statusFor(lea)).toBe(200));
+
+  const changes = [
+    () => ada.post("/admin/locations", { name: "Harbour" }),
+    () => ada.post("/admin/areas", { name: "Coast" }),
+    () => ada.patch(`/admin/roles/${roles.agent.id}`, { name: "Porter" }),
+    () => ada.patch("/admin/organization", { name: "Harbour Grill" }),
+  ];
+  for (const change of changes) {
+    await change();
+    const changed = await tom.get(`/directory?version=${version}`);
+    expect(changed.version).not.toBe(version);
+    version = changed.version;
+    expect(await statusFor(tom)).toBe(204);
+  }
+});
+
 test("settings change one at a time, and bad ones change nothing", async () => {
   const { ada, tom } = company;
   const before = await ada.patch("/admin/organization", {});

@@ -64,7 +64,7 @@ test("several from one transaction share a frame, and a rolled-back one leaves n
 test("a push to 5,000 people takes one statement", async () => {
   server.queries.length = 0;
   await push([grant(Array.from({ length: 5000 }, (_, index) => `user-${index}`))]);
-  expect(server.queries.filter((sql) => sql.includes("insert into notifications")).length).toBe(1);
+  expect(server.queries.filter((sql) => sql.includes('insert into "notifications"')).length).toBe(1);
 });
 
 test("the list pages without gaps, and the unread count stops at 100", async () => {

@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { rowsPerStatement, toFlag } from "../../db/columns";
+import { everyRow, namesOf, statement, type Slots } from "../../db/statement";
 import type { Queries } from "../../db/tables";
 import type { TranslationRow } from "../../db/tables/translation";
 import { chunked, groupBy } from "../../platform/collections";
@@ -76,6 +77,46 @@ function toJobs(rows: TranslationRow[]): Job[] {
   });
 }
 
+const owedColumns = {
+  textId: "text",
+  language: "text",
+  orgId: "text",
+  kind: "text",
+  lane: "text",
+  sourceLang: "text",
+  sourceHash: "text",
+  source: "text",
+  rough: "bigint",
+  corrected: "bigint",
+  attempts: "bigint",
+  isLive: "bigint",
+  claim: "text",
+  dueAt: "bigint",
+  owedAt: "bigint",
+} as const;
+
+const upsertOwed = statement((slots: Slots<TranslationRow[]>, db) =>
+  db
+    .insertInto("translations")
+    .columns(namesOf(owedColumns))
+    .expression(
+      db
+        .selectFrom(slots.given((rows) => rows, owedColumns))
+        .selectAll()
+        .where(everyRow),
+    )
+    .onConflict((conflict) =>
+      conflict
+        .columns(["textId", "language"])
+        .doUpdateSet(replaceRow)
+        .whereRef("translations.sourceHash", "!=", "excluded.sourceHash")
+        .where(
+          sql<boolean>`(excluded."isLive" = 1 or translations."isLive" = 0 or translations.kind = 'name' or translations."owedAt" < excluded."owedAt" - ${editGraceMs})`,
+        ),
+    )
+    .returning(["textId", "language"]),
+);
+
 /**
  * Stores owed translations, already claimed if this node has room for them: a message then costs one insert here
  * and one update when it is done. A row made from the same words is left as it is.
@@ -95,25 +136,8 @@ export async function insertOwed(
     for (const language of text.languages)
       rows.set(`${text.textId} ${language}`, { ...owedRow(text, language, now), ...state });
   }
-  const stored: TranslationRow[] = [];
-  for (const chunk of chunked([...rows.values()], rowsPerStatement)) {
-    const keys = await db
-      .insertInto("translations")
-      .values(chunk)
-      .onConflict((conflict) =>
-        conflict
-          .columns(["textId", "language"])
-          .doUpdateSet(replaceRow)
-          .whereRef("translations.sourceHash", "!=", "excluded.sourceHash")
-          .where(
-            sql<boolean>`(excluded."isLive" = 1 or translations."isLive" = 0 or translations.kind = 'name' or translations."owedAt" < ${now - editGraceMs})`,
-          ),
-      )
-      .returning(["textId", "language"])
-      .execute();
-    stored.push(...keys.map(({ textId, language }) => rows.get(`${textId} ${language}`)!));
-  }
-  return claims ? toJobs(stored) : [];
+  const keys = await upsertOwed(db, [...rows.values()]);
+  return claims ? toJobs(keys.map(({ textId, language }) => rows.get(`${textId} ${language}`)!)) : [];
 }
 
 /** Claims rows that nobody is working on, newest first, since those are the ones being read. */

@@ -1,10 +1,10 @@
 import type { Translatable, TranslationOutcome } from "@business-messaging/contract";
 import { sql } from "kysely";
-import { rowsPerStatement, toFlag } from "../../db/columns";
+import { toFlag } from "../../db/columns";
+import { statement, type Slots } from "../../db/statement";
 import type { Queries } from "../../db/tables";
 import type { TranslationRow } from "../../db/tables/translation";
 import { minute } from "../../platform/clock";
-import { chunked } from "../../platform/collections";
 import type { SettledText, TextKind } from "../translations";
 import type { Translator } from "../translator";
 import { toTranslatable, type Job } from "./job";
@@ -46,6 +46,33 @@ function changeFor({ job, target, outcome }: Result, translator: Translator, now
   return retries ? { ...failed, dueAt: now + retryDelay(target.attempts) } : failed;
 }
 
+type Finished = Pick<TranslationRow, "textId" | "language" | "claim"> & Change;
+type Updated = Pick<TranslationRow, "textId" | "language" | "text" | "rough" | "failure" | "sourceHash">;
+
+const finishedColumns = {
+  textId: "text",
+  language: "text",
+  claim: "text",
+  text: "text",
+  rough: "bigint",
+  failure: "text",
+  dueAt: "bigint",
+} as const;
+
+const updateClaimed = statement(
+  (slots: Slots<Finished[]>) => sql<Updated>`
+    update translations set
+      text = coalesce(given.text, translations.text),
+      rough = case when given.text is null then translations.rough else given.rough end,
+      source = case when given.failure in ('no_model', 'engine_error') then source end,
+      failure = given.failure, attempts = attempts + 1, claim = null, "dueAt" = given."dueAt"
+    from ${slots.given((finished) => finished, finishedColumns)}
+    where translations."textId" = given."textId" and translations.language = given.language
+      and translations.claim = given.claim
+    returning translations."textId", translations.language, translations.text, translations.rough,
+      translations.failure, "sourceHash"`,
+);
+
 /** Stores results in one statement. One whose row has lost its claim (an edit, a deletion, another node) is dropped. */
 export async function storeResults(
   db: Queries,
@@ -53,36 +80,21 @@ export async function storeResults(
   translator: Translator,
   now: number,
 ): Promise<Stored> {
-  const stored: Stored = { settled: [], nextDueAt: Infinity };
-  for (const chunk of chunked(results, rowsPerStatement)) {
-    const values = chunk.map((result) => {
-      const { text, rough, failure, dueAt } = changeFor(result, translator, now);
-      stored.nextDueAt = Math.min(stored.nextDueAt, dueAt ?? Infinity);
-      const { job, target } = result;
-      return sql`(${job.textId}, ${target.language}, ${job.claim}, ${text}, cast(${rough} as integer), ${failure}, cast(${dueAt} as bigint))`;
-    });
-    const { rows } = await sql<
-      Pick<TranslationRow, "textId" | "language" | "text" | "rough" | "failure" | "sourceHash">
-    >`
-      with result (id, lang, token, words, is_rough, fault, due) as (values ${sql.join(values)})
-      update translations set
-        text = coalesce(words, text),
-        rough = case when words is null then rough else is_rough end,
-        source = case when fault in ('no_model', 'engine_error') then source end,
-        failure = fault, attempts = attempts + 1, claim = null, "dueAt" = due
-      from result where "textId" = id and language = lang and claim = token
-      returning "textId", language, text, rough, failure, "sourceHash"`.execute(db);
-
-    const rowsByKey = new Map(rows.map((row) => [`${row.textId} ${row.language} ${row.sourceHash}`, row]));
-    for (const { job, target, outcome } of chunk) {
+  const finished = results.map((result) => ({
+    textId: result.job.textId,
+    language: result.target.language,
+    claim: result.job.claim,
+    ...changeFor(result, translator, now),
+  }));
+  const rows = await updateClaimed(db, finished);
+  const rowsByKey = new Map(rows.map((row) => [`${row.textId} ${row.language} ${row.sourceHash}`, row]));
+  return {
+    nextDueAt: finished.reduce((earliest, { dueAt }) => Math.min(earliest, dueAt ?? Infinity), Infinity),
+    settled: results.flatMap(({ job, target, outcome }) => {
       const row = rowsByKey.get(`${job.textId} ${target.language} ${job.sourceHash}`);
-      if (!row || (!outcome.ok && target.wasAnnounced)) continue;
+      if (!row || (!outcome.ok && target.wasAnnounced)) return [];
       const { textId, orgId, kind } = job;
-      stored.settled.push({
-        kind,
-        text: { textId, orgId, language: row.language, ...toTranslatable(job, row) },
-      });
-    }
-  }
-  return stored;
+      return { kind, text: { textId, orgId, language: row.language, ...toTranslatable(job, row) } };
+    }),
+  };
 }

@@ -1,0 +1,79 @@
+import {
+  PostgresIntrospector,
+  sql,
+  type AliasedRawBuilder,
+  type CompiledQuery,
+  type RawBuilder,
+} from "kysely";
+import type { Queries } from "./tables";
+
+export type ColumnTypes<Row> = {
+  [Name in keyof Row]?: NonNullable<Row[Name]> extends number ? "bigint" : "text";
+};
+
+/** A parameter that is filled in each time its statement runs. */
+class Slot<Input> {
+  constructor(readonly fill: (input: Input) => unknown) {}
+}
+
+/** Half of a surrogate pair, which PostgreSQL refuses in JSON, becomes U+FFFD as in any other parameter. */
+const storable = (value: unknown): unknown => (typeof value === "string" ? value.toWellFormed() : value);
+
+/**
+ * The parts of a statement that come from its input. A list of any length is one parameter, and its length is hidden from
+ * PostgreSQL's planner, which would otherwise plan the statement anew for each short list.
+ */
+export class Slots<Input> {
+  constructor(private readonly isPostgres: boolean) {}
+
+  value<Value>(fill: (input: Input) => Value): RawBuilder<Value> {
+    return sql<Value>`${new Slot(fill)}`;
+  }
+
+  isAmong(column: string, listOf: (input: Input) => readonly string[]): RawBuilder<boolean> {
+    return this.isPostgres
+      ? sql`${sql.ref(column)} = any((select ${this.value(listOf)}::text[])::text[])`
+      : sql`${sql.ref(column)} in (select value from json_each(${this.value((input) => JSON.stringify(listOf(input).map(storable)))}))`;
+  }
+
+  /** Rows as a table called `given`. SQLite needs a `where` between this and an `on conflict`. */
+  given<Row extends object, const Types extends ColumnTypes<Row>>(
+    rowsOf: (input: Input) => readonly Row[],
+    types: Types,
+  ): AliasedRawBuilder<Pick<Row, keyof Types & keyof Row>, "given"> {
+    const names = Object.keys(types) as (keyof Row & string)[];
+    const columns = names.map((name, index) => `cast(value ->> ${index} as ${types[name]}) as "${name}"`);
+    const json = this.value((input) =>
+      JSON.stringify(rowsOf(input).map((row) => names.map((name) => storable(row[name])))),
+    );
+    // Each limit keeps the JSON from being read again wherever a column is used.
+    const source = this.isPostgres
+      ? sql`jsonb_array_elements(${json}) limit (select null::bigint)`
+      : sql`jsonb_each(${json}) limit -1 offset 0`;
+    return sql<Pick<Row, keyof Types & keyof Row>>`(select ${sql.raw(columns.join(", "))} from ${source})`.as(
+      "given",
+    );
+  }
+}
+
+export const everyRow = sql<boolean>`true`;
+
+export function namesOf<Types extends object>(types: Types): (keyof Types)[] {
+  return Object.keys(types) as (keyof Types)[];
+}
+
+export type Statement<Input, Row> = (db: Queries, input: Input) => Promise<Row[]>;
+
+/** A query that is built once, for busy paths and long lists. Building a small query costs as much as running it. */
+export function statement<Input, Row>(
+  build: (slots: Slots<Input>, db: Queries) => { compile(db: Queries): CompiledQuery<Row> },
+): Statement<Input, Row> {
+  const byEngine = new Map<boolean, CompiledQuery<Row>>();
+  return async (db, input) => {
+    const isPostgres = db.introspection instanceof PostgresIntrospector;
+    let query = byEngine.get(isPostgres);
+    if (!query) byEngine.set(isPostgres, (query = build(new Slots(isPostgres), db).compile(db)));
+    const parameters = query.parameters.map((each) => (each instanceof Slot ? each.fill(input) : each));
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+  };
+}
