@@ -1,6 +1,7 @@
+import { sql } from "kysely";
 import type { BusEvent } from "../db/bus";
 import { toFlag } from "../db/columns";
-import { everyRow, namesOf, statement, type Slots } from "../db/statement";
+import { namesOf, statement, type Slots } from "../db/statement";
 import type { MessageRow, RecipientRow } from "../db/tables/chat";
 import type { Transaction } from "../db/transaction";
 import { byId, groupBy } from "../platform/collections";
@@ -47,6 +48,11 @@ const recipientColumns = {
   confirmed: "bigint",
 } as const;
 
+/** Asked under the conversation's lock, since an empty channel may have been deleted after the roster was read. */
+const hasConversation = sql<boolean>`coalesce(
+  (select 1 from channels where channels.id = given."channelId"),
+  (select 1 from conversations where conversations.id = given."channelId" and conversations.kind <> 'channel')) = 1`;
+
 const insertNewMessages = statement((slots: Slots<MessageRow[]>, db) =>
   db
     .insertInto("messages")
@@ -55,7 +61,7 @@ const insertNewMessages = statement((slots: Slots<MessageRow[]>, db) =>
       db
         .selectFrom(slots.given((rows) => rows, newMessageColumns))
         .selectAll()
-        .where(everyRow),
+        .where(hasConversation),
     )
     .onConflict((conflict) => conflict.columns(["senderId", "clientId"]).doNothing())
     .returning("id"),
@@ -209,10 +215,11 @@ export async function postMessages(
     tx,
     sends.filter((_, index) => !isStored.has(checked[index]!)),
   );
-  return checked.map(
-    (each, index) =>
-      earlier.get(sends[index]!) ?? (each instanceof Refusal ? each : toPosted(each.row, false)),
-  );
+  return checked.map((each, index) => {
+    if (each instanceof Refusal) return earlier.get(sends[index]!) ?? each;
+    if (isStored.has(each)) return toPosted(each.row, false);
+    return earlier.get(sends[index]!) ?? new Refusal("channel_not_found");
+  });
 }
 
 export async function postSystemLines(

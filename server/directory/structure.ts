@@ -10,6 +10,7 @@ import {
   type RulePreview,
   type AudienceRuleInput,
 } from "@business-messaging/contract";
+import { channelConversation, takeTimes } from "../chat/conversations";
 import type { Core } from "../core";
 import { toFlag } from "../db/columns";
 import { route, type Caller, type Route } from "../http/route";
@@ -132,8 +133,10 @@ export function structureRoutes(core: Core, translations: Translations): Route[]
           memberIds: JSON.stringify(rule.memberIds),
         };
       },
-      async checkUnused(id, _roster, { db }) {
-        const message = await db
+      async checkUnused(id, { organization }, tx) {
+        // For the lock: a send is either stored by now, or will find the channel gone.
+        await takeTimes(core, tx, [channelConversation(organization.id, id)]);
+        const message = await tx.db
           .selectFrom("messages")
           .select("id")
           .where("channelId", "=", id)

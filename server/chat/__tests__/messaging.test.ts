@@ -1,9 +1,35 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { eventually } from "../../__tests__/support";
 import { createChatCompany, quiet, refusal, useServer } from "./support";
 
 const held = useServer();
 
 describe("sending", () => {
+  test("a message is never acknowledged into a channel that is being deleted", async () => {
+    const { ada, tom } = await createChatCompany(held.server);
+    const { core, subjects } = held.server.app;
+    const addChannel = async () =>
+      (await ada.post("/admin/channels", { name: "Pop-up", memberIds: [tom.id] })).id;
+
+    const channelId = await addChannel();
+    const roster = await core.rosters.current((await tom.get("/me")).orgId);
+    await ada.delete(`/admin/channels/${channelId}`);
+    const draft = { clientId: "late", channelId, body: "Anyone here?" };
+    await expect(
+      core.transact((tx) => subjects.chat.post(tx, { user: roster.users.get(tom.id), roster }, draft)),
+    ).rejects.toMatchObject({ body: { code: "channel_not_found" } });
+
+    const socket = await tom.connect();
+    for (let round = 0; round < 15; round++) {
+      const id = await addChannel();
+      const [deletion, answer] = await Promise.all([
+        ada.request("DELETE", `/admin/channels/${id}`),
+        sleep(round).then(() => socket.send(id, "Anyone here?")),
+      ]);
+      expect(answer.type).toBe(deletion.status === 204 ? "message.rejected" : "message.ack");
+    }
+  });
+
   test("each member gets a message once, and then its translation", async () => {
     const { ines, tom, channelId, history, summary } = await createChatCompany(held.server);
     const [writer, reader] = [await ines.connect(), await tom.connect()];
