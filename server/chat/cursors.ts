@@ -59,10 +59,13 @@ async function storeCursors(tx: Transaction, reads: readonly Read[]): Promise<Re
 const markRecipientsRead = statement(
   (slots: Slots<readonly Read[]>) => sql<{ messageId: string; senderId: string }>`
     update recipients set unread = 0
-    from ${slots.given((reads) => reads, readColumns)}
-    where recipients.unread = 1 and recipients."userId" = given."userId"
-      and recipients."channelId" = given."channelId" and recipients."createdAt" <= given.through
-    returning "messageId", "senderId"`,
+    from (
+      select distinct covered."messageId", covered."userId" from ${slots.given((reads) => reads, readColumns)}
+      left join recipients as covered on covered.unread = 1 and covered."userId" = given."userId"
+        and covered."channelId" = given."channelId" and covered."createdAt" <= given.through
+    ) as found
+    where recipients."messageId" = found."messageId" and recipients."userId" = found."userId"
+    returning recipients."messageId", "senderId"`,
 );
 
 /** Counts the targeted messages that these reads cover toward their reach. */

@@ -75,7 +75,8 @@ type Reader = { [Field in "userId" | "seesInternal"]: Access[Field] | Expression
 /** A condition on the `messages` of a conversation that the reader may open. */
 export function visibleTo({ userId, seesInternal }: Reader): RawBuilder<boolean> {
   // A scalar subquery, because PostgreSQL may answer an `exists` by reading all of the reader's rows first.
-  return sql`(messages.internal <= ${seesInternal} and (messages."audienceId" is null or (
+  // A difference, because it may answer a plain comparison of `internal` by reading a whole index.
+  return sql`(messages.internal - ${seesInternal} <= 0 and (messages."audienceId" is null or (
     select 1 from recipients where recipients."messageId" = messages."audienceId" and recipients."userId" = ${userId}
   ) = 1))`;
 }

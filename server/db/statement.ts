@@ -36,7 +36,10 @@ export class Slots<Input> {
       : sql`${sql.ref(column)} in (select value from json_each(${this.value((input) => JSON.stringify(listOf(input).map(storable)))}))`;
   }
 
-  /** Rows as a table called `given`. SQLite needs a `where` between this and an `on conflict`. */
+  /**
+   * Rows as a table called `given`. SQLite needs a `where` between this and an `on conflict`. Reach a partial index from
+   * it by a `left join` inside a `select distinct`, or PostgreSQL may take the index for empty and read all of it first.
+   */
   given<Row extends object, const Types extends ColumnTypes<Row>>(
     rowsOf: (input: Input) => readonly Row[],
     types: Types,

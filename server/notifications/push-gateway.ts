@@ -88,9 +88,14 @@ const insertNotifications = statement((slots: Slots<NotificationRow[]>, db) =>
 const markSeenThrough = statement(
   (slots: Slots<{ reads: readonly Read[]; now: number }>) => sql<{ userId: string; id: string }>`
     update notifications set "readAt" = ${slots.value(({ now }) => now)}, "mailDueAt" = null
-    from ${slots.given(({ reads }) => reads, { userId: "text", channelId: "text", through: "bigint" })}
-    where notifications."readAt" is null and notifications."userId" = given."userId"
-      and notifications."channelId" = given."channelId" and notifications."createdAt" <= given.through
+    from (
+      select distinct seen."userId", seen."createdAt", seen.id
+      from ${slots.given(({ reads }) => reads, { userId: "text", channelId: "text", through: "bigint" })}
+      left join notifications as seen on seen."readAt" is null and seen."userId" = given."userId"
+        and seen."channelId" = given."channelId" and seen."createdAt" <= given.through
+    ) as found
+    where notifications."userId" = found."userId" and notifications."createdAt" = found."createdAt"
+      and notifications.id = found.id
     returning notifications."userId", notifications.id`,
 );
 
