@@ -2,6 +2,7 @@ import type { SendRequest } from "@business-messaging/contract";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { RootState } from ".";
 import { channelLost } from "./events";
+import { messageQueued } from "./outbox";
 
 export type Draft = Omit<SendRequest, "clientId" | "channelId" | "seenThrough">;
 
@@ -19,18 +20,19 @@ export const draftsSlice = createSlice({
       if (draft.body || draft.replyToId || draft.targetRoleIds?.length) state[channelId] = draft;
       else delete state[channelId];
     },
-    draftCleared(state, { payload: channelId }: PayloadAction<string>) {
-      delete state[channelId];
-    },
   },
   extraReducers: (builder) =>
-    builder.addCase(channelLost, (state, { payload: channelId }) => {
-      // A conversation can have further drafts, such as `<id>:note`.
-      for (const draftId of Object.keys(state)) if (draftId.startsWith(channelId)) delete state[draftId];
-    }),
+    builder
+      .addCase(messageQueued, (state, { payload }) => {
+        delete state[payload.channelId];
+      })
+      .addCase(channelLost, (state, { payload: channelId }) => {
+        // A conversation can have further drafts, such as `<id>:note`.
+        for (const draftId of Object.keys(state)) if (draftId.startsWith(channelId)) delete state[draftId];
+      }),
 });
 
-export const { draftChanged, draftCleared } = draftsSlice.actions;
+export const { draftChanged } = draftsSlice.actions;
 
 export const selectDraft = (state: RootState, channelId: string): Draft =>
   state.drafts[channelId] ?? emptyDraft;

@@ -4,6 +4,7 @@ import type { Failure } from "@/services/api";
 import type { RootState } from ".";
 import { changesFetched, channelLost, frameReceived, pageFetched, type PagePlace } from "./events";
 import { extendWindow, newestOf, putMessage, windowOf, type MessageWindow } from "./message-window";
+import { messageQueued } from "./outbox";
 
 /** The newest messages of a channel or a ticket's thread. */
 export interface Conversation extends MessageWindow {
@@ -152,6 +153,9 @@ export const messagesSlice = createSlice({
           }
         }
         applyFrames(state, raced);
+      })
+      .addCase(messageQueued, (state, { payload }) => {
+        delete state.excerpts[payload.channelId];
       })
       .addCase(channelLost, (state, { payload: channelId }) => {
         delete state.conversations[channelId];

@@ -2,9 +2,8 @@ import { chatLimits, type Message, type SendRequest } from "@business-messaging/
 import { createSelector, createSlice, nanoid, type PayloadAction } from "@reduxjs/toolkit";
 import type { Failure } from "@/services/api";
 import type { AppThunk, RootState } from ".";
-import { draftCleared, type Draft } from "./drafts";
+import type { Draft } from "./drafts";
 import { changesFetched, frameReceived, pageFetched } from "./events";
-import { excerptClosed } from "./messages";
 
 export interface OutboxEntry extends SendRequest {
   /** Strictly rises, so that it gives the order after a restart. */
@@ -52,6 +51,7 @@ export const outboxSlice = createSlice({
   name: "outbox",
   initialState,
   reducers: {
+    /** Also clears the draft and closes any excerpt, in one action so that every selector runs once. */
     messageQueued: (state, { payload }: PayloadAction<OutboxEntry>) => enqueue(state, payload),
     /** From an earlier run of the app, or from another tab. */
     entriesFound(state, { payload }: PayloadAction<OutboxEntry[]>) {
@@ -109,16 +109,18 @@ export function sendMessage(message: Draft & { channelId: string }): AppThunk {
         status: "queued",
       }),
     );
-    dispatch(draftCleared(channelId));
-    dispatch(excerptClosed(channelId));
   };
 }
 
 const selectEntries = (state: RootState): OutboxEntry[] => state.outbox.entries;
 
+const noEntries: OutboxEntry[] = [];
+/** One empty list for all, so that a message draws nothing again where it does not belong. */
+const orNone = (entries: OutboxEntry[]): OutboxEntry[] => (entries.length > 0 ? entries : noEntries);
+
 export const selectOutbox = createSelector(
   [selectEntries, (_state: RootState, channelId: string) => channelId],
-  (entries, channelId): OutboxEntry[] => entries.filter((entry) => entry.channelId === channelId),
+  (entries, channelId): OutboxEntry[] => orNone(entries.filter((entry) => entry.channelId === channelId)),
 );
 
 export const selectUnsentCount = (state: RootState): number =>
@@ -126,5 +128,5 @@ export const selectUnsentCount = (state: RootState): number =>
 
 /** Refused messages whose conversation is no longer there to show them. */
 export const selectStrandedEntries = createSelector([selectEntries], (entries): OutboxEntry[] =>
-  entries.filter(({ failure }) => failure?.code === "channel_not_found"),
+  orNone(entries.filter(({ failure }) => failure?.code === "channel_not_found")),
 );
