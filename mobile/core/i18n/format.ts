@@ -2,7 +2,7 @@ import type { IsoTime } from "@business-messaging/contract";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { formatDistanceToNowStrict } from "date-fns/formatDistanceToNowStrict";
-import { useTranslation } from "react-i18next";
+import { useSyncExternalStore } from "react";
 import { dateLocaleOf, i18n } from "./instance";
 
 type Moment = IsoTime | Date | number;
@@ -65,7 +65,12 @@ export function currentFormats(): Formats {
   return formats;
 }
 
+function watchLanguage(listener: () => void): () => void {
+  i18n.on("languageChanged", listener);
+  return () => i18n.off("languageChanged", listener);
+}
+
 export function useFormat(): Formats {
-  useTranslation();
-  return currentFormats();
+  // Every row of a list calls this, and `useTranslation` copies the whole i18next instance for each caller.
+  return useSyncExternalStore(watchLanguage, currentFormats);
 }

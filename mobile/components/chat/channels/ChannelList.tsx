@@ -31,6 +31,8 @@ const filters = ["all", "unread", "channels", "people"] as const;
 type Filter = (typeof filters)[number];
 /** A list this short needs no filters. */
 const shortList = 6;
+/** FlashList would fill the screen two rows at a time, and lay it out after each pair. */
+const firstDraw = { initialDrawBatchSize: 16 };
 
 export function ChannelList({ openId, onOpen }: ChannelListProps): ReactNode {
   const { t } = useTranslation(["chat", "common"]);
@@ -96,6 +98,7 @@ export function ChannelList({ openId, onOpen }: ChannelListProps): ReactNode {
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <ChannelRow channel={item} isOpen={item.id === openId} onOpen={onOpen} />}
           maintainVisibleContentPosition={{ disabled: true }}
+          overrideProps={firstDraw}
           refreshing={false}
           onRefresh={refresh}
           contentContainerStyle={styles.rows}

@@ -29,6 +29,30 @@ function contentOf(item: Item, startsGroup: boolean): ReactNode {
   return <MessageBubble message={item} startsGroup={startsGroup} />;
 }
 
+function DayHeading({ time }: { time: number }): ReactNode {
+  const styles = useStyles();
+  const format = useFormat();
+  return (
+    <Text variant="caption" color="muted" align="center" role="heading" aria-level={2} style={styles.day}>
+      {format.day(time)}
+    </Text>
+  );
+}
+
+function UnreadHeading(): ReactNode {
+  const { t } = useTranslation("chat");
+  const styles = useStyles();
+  return (
+    <View style={styles.unread}>
+      <View style={styles.rule} />
+      <Text variant="label" color="accent" role="heading" aria-level={2}>
+        {t("conversation.newMessages")}
+      </Text>
+      <View style={styles.rule} />
+    </View>
+  );
+}
+
 export const ItemRow = memo(function ItemRow({
   item,
   startsDay,
@@ -36,26 +60,12 @@ export const ItemRow = memo(function ItemRow({
   isFirstUnread,
   isHighlighted,
 }: ItemRowProps): ReactNode {
-  const { t } = useTranslation("chat");
   const styles = useStyles();
-  const format = useFormat();
   const time = timeOf(item);
   return (
     <View role="article" style={styles.column}>
-      {startsDay && time !== undefined && (
-        <Text variant="caption" color="muted" align="center" role="heading" aria-level={2} style={styles.day}>
-          {format.day(time)}
-        </Text>
-      )}
-      {isFirstUnread && (
-        <View style={styles.unread}>
-          <View style={styles.rule} />
-          <Text variant="label" color="accent" role="heading" aria-level={2}>
-            {t("conversation.newMessages")}
-          </Text>
-          <View style={styles.rule} />
-        </View>
-      )}
+      {startsDay && time !== undefined && <DayHeading time={time} />}
+      {isFirstUnread && <UnreadHeading />}
       <View
         testID={isOutgoing(item) ? "outgoing" : "message"}
         style={[styles.row, startsGroup && styles.groupStart, isHighlighted && styles.highlighted]}
