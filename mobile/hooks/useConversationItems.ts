@@ -2,8 +2,14 @@ import type { IsoTime, Message } from "@business-messaging/contract";
 import { useEffect, useMemo, useState } from "react";
 import type { Item } from "@/components/chat/list/items";
 import { useAppSelector, useAppStore } from "@/store/hooks";
-import { selectOutbox } from "@/store/outbox";
+import { selectOutbox, type OutboxEntry } from "@/store/outbox";
 import { commandResultDismissed, selectCommandResults } from "@/store/rows";
+
+/** Of all that can happen to an unsent message, only a refusal shows. Its acknowledgement need not draw the list again. */
+function looksTheSame(held: OutboxEntry[], next: OutboxEntry[]): boolean {
+  const lookOf = (entry?: OutboxEntry) => (entry?.status === "failed" ? entry : entry?.clientId);
+  return held.length === next.length && held.every((entry, index) => lookOf(entry) === lookOf(next[index]));
+}
 
 /** A conversation's rows: its messages, each command's result where it was answered, and last what is still unsent. */
 export function useConversationItems(
@@ -12,7 +18,7 @@ export function useConversationItems(
   hasNewer: boolean,
 ): readonly Item[] {
   const store = useAppStore();
-  const outbox = useAppSelector((state) => selectOutbox(state, channelId));
+  const outbox = useAppSelector((state) => selectOutbox(state, channelId), looksTheSame);
   const results = useAppSelector((state) => selectCommandResults(state, channelId));
   const [answeredAfter, setAnsweredAfter] = useState<Record<string, IsoTime>>({});
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 import { useTranslation } from "react-i18next";
@@ -78,7 +78,7 @@ interface IconButtonProps extends Omit<TouchableProps, "children"> {
   count?: number;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   variant = "plain",
@@ -101,7 +101,7 @@ export function IconButton({
       <Badge count={count} max={9} style={styles.badge} />
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   button: {

@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDirection } from "@/core/i18n";
 import { radius, useTheme, type ColorName, type Tone } from "@/core/theme";
@@ -17,7 +17,7 @@ interface IconProps {
 const pointsAlongText = /back$|back-|forward|^send|^log-|undo|redo/;
 
 /** Decoration only: whatever holds it carries the label. Arrows turn round in right-to-left layouts. */
-export function Icon({ name, size = 20, color = "muted", tone }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, color = "muted", tone }: IconProps): ReactNode {
   const { colors, tones } = useTheme();
   const isMirrored = useDirection() === "rtl" && pointsAlongText.test(name);
   return (
@@ -29,7 +29,7 @@ export function Icon({ name, size = 20, color = "muted", tone }: IconProps): Rea
       aria-hidden
     />
   );
-}
+});
 
 /** An icon on a soft square, as at the start of a row. */
 export function IconTile({ name, tone = "blue", size = 40 }: Omit<IconProps, "color">): ReactNode {

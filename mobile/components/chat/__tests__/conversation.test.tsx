@@ -12,6 +12,7 @@ import { renderScreen, sampleUser } from "@/testing/render";
 import { Conversation } from "..";
 import { ChannelList } from "../channels/ChannelList";
 import * as bubbles from "../message/MessageBubble";
+import * as outgoing from "../message/OutgoingBubble";
 
 const fetched = { raced: [], readerId: sampleUser.id, language: "en" };
 const roles = [
@@ -102,6 +103,23 @@ test("only the changed row is drawn again for a message, a translation or a togg
   type("On it");
   await act(() => jest.advanceTimersByTimeAsync(1000));
   expect(redrawn()).toEqual([]);
+});
+
+test("sending changes the store once, and neither it nor the acknowledgement draws a row again", async () => {
+  const drawn = jest.spyOn(bubbles, "MessageBubble");
+  const drawnOutgoing = jest.spyOn(outgoing, "OutgoingBubble");
+  const { store, outbox } = await open([1, 2].map((number) => message(number)));
+  type("On it");
+  drawn.mockClear();
+  const onChange = jest.fn();
+  store.subscribe(onChange);
+
+  press("Send");
+  expect(onChange).toHaveBeenCalledTimes(1);
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue("");
+  act(() => void store.dispatch(entryChanged({ clientId: outbox()[0]!.clientId, status: "sent" })));
+  expect(drawnOutgoing).toHaveBeenCalledTimes(1);
+  expect(drawn).not.toHaveBeenCalled();
 });
 
 test("each kind of message says what it is", async () => {

@@ -19,8 +19,12 @@ export function useChannelSubtitle(channel: Channel | undefined): string | undef
 /** The buttons at the end of a conversation's header. */
 export function ChannelActions({ channelId }: { channelId: string }): ReactNode {
   const { t } = useTranslation("chat");
-  const channel = useAppSelector((state) => selectChannel(state, channelId));
   const [showsDetails, setShowsDetails] = useState(false);
+  // Each message changes the channel, which matters here only while its details show.
+  const channel = useAppSelector(
+    (state) => selectChannel(state, channelId),
+    (held, next) => (showsDetails ? held === next : !held === !next),
+  );
   if (!channel) return null;
   return (
     <>

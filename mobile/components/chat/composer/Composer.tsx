@@ -1,5 +1,5 @@
 import { chatLimits, isLeader, parseCommand } from "@business-messaging/contract";
-import { memo, useState, type ReactNode, type RefObject } from "react";
+import { memo, useCallback, useState, type ReactNode, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type TextInput } from "react-native";
 import { shallowEqual } from "react-redux";
@@ -84,6 +84,10 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
   const mayTarget = (kind === "role" || kind === "location") && isLeader(me, roles);
   const change = (changes: Partial<Draft>) => void dispatch(draftChanged({ channelId: draftId, ...changes }));
   const closeSheet = () => setSheet(null);
+  // These keep their identity, so that sending does not draw their buttons again.
+  const openTarget = useCallback(() => setSheet("target"), []);
+  const openReplies = useCallback(() => setSheet("replies"), []);
+  const openCelebrate = useCallback(() => setSheet("celebrate"), []);
 
   async function sendDirectly(text: string, deliver: (body: string) => Promise<void>): Promise<void> {
     const written = currentBody();
@@ -134,15 +138,10 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
           />
         )}
         {isTargeted ? (
-          <AudienceStrip
-            channelId={channelId}
-            draft={draft}
-            onEdit={() => setSheet("target")}
-            onChange={change}
-          />
+          <AudienceStrip channelId={channelId} draft={draft} onEdit={openTarget} onChange={change} />
         ) : (
           <Shortcuts
-            onTarget={mayTarget && !draft.replyToId ? () => setSheet("target") : undefined}
+            onTarget={mayTarget && !draft.replyToId ? openTarget : undefined}
             onReply={
               isEmpty && !onSend && kind !== "ticket" && (isMyTurn || draft.replyToId) ? send : undefined
             }
@@ -164,21 +163,24 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
                 icon="gift-outline"
                 color="muted"
                 label={t("composer.celebrate")}
-                onPress={() => setSheet("celebrate")}
+                onPress={openCelebrate}
                 style={styles.button}
               />
             )
           }
           trailing={
             <>
-              {isEmpty && !onSend && (
-                <IconButton
-                  icon="flash-outline"
-                  color="muted"
-                  label={t("composer.quickReplies")}
-                  onPress={() => setSheet("replies")}
-                  style={styles.button}
-                />
+              {/* Hidden while there is text, which is quicker than making it again after each message. */}
+              {!onSend && (
+                <View style={!isEmpty && styles.hidden}>
+                  <IconButton
+                    icon="flash-outline"
+                    color="muted"
+                    label={t("composer.quickReplies")}
+                    onPress={openReplies}
+                    style={styles.button}
+                  />
+                </View>
               )}
               <IconButton
                 icon="send"
@@ -227,6 +229,7 @@ const useStyles = makeStyles(({ colors, tones }) => ({
     paddingTop: space.xs,
     paddingBottom: space.sm,
   },
+  hidden: { display: "none" },
   button: { marginBottom: 2 },
   count: { paddingTop: space.xs, paddingHorizontal: space.sm },
 }));

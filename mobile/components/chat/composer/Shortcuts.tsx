@@ -1,5 +1,5 @@
 import replies from "@business-messaging/contract/locales/en/replies.json";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Chip, Sheet } from "@/components/ui";
@@ -29,7 +29,7 @@ interface ShortcutsProps {
 }
 
 /** The line above the text box: a leader's "Target roles", and the commonest replies. */
-export function Shortcuts({ onTarget, onReply }: ShortcutsProps): ReactNode {
+export const Shortcuts = memo(function Shortcuts({ onTarget, onReply }: ShortcutsProps): ReactNode {
   const { t } = useTranslation("chat");
   if (!onTarget && !onReply) return null;
   return (
@@ -44,7 +44,7 @@ export function Shortcuts({ onTarget, onReply }: ShortcutsProps): ReactNode {
       {onReply && <ReplyChips count={commonestReplies} onPick={onReply} />}
     </ScrollView>
   );
-}
+});
 
 export function QuickReplySheet({
   onPick,

@@ -1,11 +1,11 @@
 import type { Message } from "@business-messaging/contract";
-import { useEffect, useState, type ReactNode } from "react";
+import { memo, useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Platform, StyleSheet, Text, View } from "react-native";
 import { useMe } from "@/hooks/useMe";
 
 /** Tells a screen reader that a message has come in. */
-export function Announcer({ newest }: { newest?: Message }): ReactNode {
+export const Announcer = memo(function Announcer({ newest }: { newest?: Message }): ReactNode {
   const { t } = useTranslation("chat");
   const myId = useMe().id;
   const [openedAt] = useState(newest?.createdAt ?? "");
@@ -26,7 +26,7 @@ export function Announcer({ newest }: { newest?: Message }): ReactNode {
       </View>
     )
   );
-}
+});
 
 const styles = StyleSheet.create({
   unseen: { position: "absolute", width: 1, height: 1, overflow: "hidden", opacity: 0 },

@@ -1,5 +1,5 @@
 import type { Message } from "@business-messaging/contract";
-import { useCallback, type ReactElement, type ReactNode } from "react";
+import { useCallback, useMemo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
@@ -47,6 +47,27 @@ export function History({
     [dispatch, isWatching],
   );
   const hasFailed = Boolean(failure) && !loading;
+  const older = useCallback(() => void dispatch(loadOlder(channelId)), [dispatch, channelId]);
+  const newer = useCallback(() => void dispatch(loadNewer(channelId)), [dispatch, channelId]);
+
+  const { start, end } = useMemo(() => {
+    const pageEdge = (label: string, load: () => void) => (
+      <View style={styles.edge}>
+        {hasFailed ? (
+          <Button compact variant="text" icon="refresh" label={label} onPress={load} />
+        ) : (
+          loading && <ActivityIndicator size={20} aria-label={label} />
+        )}
+      </View>
+    );
+    return {
+      // The start keeps its height once the last page is in, so that the list does not shift.
+      start: hasOlder
+        ? pageEdge(t("conversation.loadOlder"), older)
+        : (header ?? <View style={styles.edge} />),
+      end: <>{hasNewer && pageEdge(t("conversation.loadNewer"), newer)}</>,
+    };
+  }, [t, styles, hasOlder, hasNewer, hasFailed, loading, header, older, newer]);
 
   if (firstUnread.search === "running") return <LoadingState />;
   if (items.length === 0) {
@@ -70,18 +91,6 @@ export function History({
     );
   }
 
-  const older = () => void dispatch(loadOlder(channelId));
-  const newer = () => void dispatch(loadNewer(channelId));
-  const pageEdge = (label: string, load: () => void) => (
-    <View style={styles.edge}>
-      {hasFailed ? (
-        <Button compact variant="text" icon="refresh" label={label} onPress={load} />
-      ) : (
-        loading && <ActivityIndicator size={20} aria-label={label} />
-      )}
-    </View>
-  );
-
   return (
     <View style={styles.fill}>
       <MessageList
@@ -91,11 +100,8 @@ export function History({
         firstUnreadId={firstUnread.id}
         highlightedId={place.highlightedId}
         followsEnd={!hasNewer}
-        // The start keeps its height once the last page is in, so that the list does not shift.
-        header={
-          hasOlder ? pageEdge(t("conversation.loadOlder"), older) : (header ?? <View style={styles.edge} />)
-        }
-        footer={<>{hasNewer && pageEdge(t("conversation.loadNewer"), newer)}</>}
+        header={start}
+        footer={end}
         // The list opens at its start when the search fails, and would set it off again without end.
         onStartReached={firstUnread.search === "failed" ? undefined : older}
         onEndReached={newer}

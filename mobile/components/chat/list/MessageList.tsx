@@ -1,6 +1,15 @@
 import type { Message } from "@business-messaging/contract";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import {
+  memo,
+  startTransition,
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { Platform, StyleSheet } from "react-native";
 import { space } from "@/core/theme";
 import { useListEnd, type EndDistance } from "@/hooks/useListEnd";
@@ -28,11 +37,13 @@ interface MessageListProps {
 }
 
 const fromBottom = { startRenderingFromBottom: true };
+/** How far beyond the screen rows are kept drawn. These are FlashList's own figures, which it does not export. */
+const drawDistance = Platform.OS === "web" ? 500 : 250;
 const seenAfterMs = 250;
 /** This much of a row must show, which is enough for its first line. */
 const seenHeight = 40;
 
-export function MessageList(props: MessageListProps): ReactNode {
+export const MessageList = memo(function MessageList(props: MessageListProps): ReactNode {
   const { items, startId, firstUnreadId, highlightedId, followsEnd, onDistanceChange, onSeen } = props;
   const myId = useMe().id;
   const listRef = useRef<FlashListRef<ListEntry>>(null);
@@ -42,7 +53,10 @@ export function MessageList(props: MessageListProps): ReactNode {
   const keyExtractor = useCallback(({ item }: ListEntry) => keyOf(item, myId), [myId]);
   const entries = useMemo(() => entriesOf(items), [items]);
   const [startIndex] = useState(() => items.findIndex((item) => isMessage(item) && item.id === startId));
-  const end = useListEnd(listRef, { startsAtEnd: startIndex < 0, followsEnd, onDistanceChange });
+  const startsAtEnd = startIndex < 0;
+  // Rows beyond the screen wait for the first paint, where holding the end hides the shift of measuring them.
+  const [drawsAhead, setDrawsAhead] = useState(!startsAtEnd);
+  const end = useListEnd(listRef, { startsAtEnd, followsEnd, onDistanceChange });
 
   const onSettled = useSettledCall(
     () => {
@@ -85,7 +99,9 @@ export function MessageList(props: MessageListProps): ReactNode {
       extraData={isLaidOut}
       keyExtractor={keyExtractor}
       renderItem={renderItem}
-      initialScrollIndex={startIndex >= 0 ? startIndex : undefined}
+      initialScrollIndex={startsAtEnd ? undefined : startIndex}
+      drawDistance={drawsAhead ? drawDistance : 0}
+      onLoad={() => startTransition(() => setDrawsAhead(true))}
       maintainVisibleContentPosition={fromBottom}
       ListHeaderComponent={props.header}
       ListFooterComponent={props.footer}
@@ -108,6 +124,6 @@ export function MessageList(props: MessageListProps): ReactNode {
       }}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ footer: { minHeight: space.md } });

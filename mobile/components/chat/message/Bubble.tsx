@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { startTransition, useState, type ReactNode } from "react";
 import { Pressable, View, type StyleProp, type ViewStyle } from "react-native";
 import { Icon } from "@/components/ui";
 import { makeStyles, radius, space, touchTarget } from "@/core/theme";
@@ -58,8 +58,9 @@ interface WithActionsProps {
 export function WithActions({ actions, isReversed, style, children }: WithActionsProps): ReactNode {
   const styles = useStyles();
   const [isNear, setNear] = useState(false);
-  const show = () => setNear(true);
-  const hide = () => setNear(false);
+  // Each new message slides another row under a resting pointer, and should not wait for that row's button.
+  const show = () => startTransition(() => setNear(true));
+  const hide = () => startTransition(() => setNear(false));
   return (
     <View
       style={[styles.withActions, isReversed && styles.reversed]}
