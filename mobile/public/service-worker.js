@@ -29,7 +29,15 @@ async function keepFile(url) {
   if (!(await cache.match(url))) await cache.add(url);
 }
 
-self.addEventListener("install", (event) => event.waitUntil(fetchPage().then(() => self.skipWaiting())));
+/** Chromium compiles a script that is kept during the install here and now. Any other holds up the page's next start. */
+async function install() {
+  const page = await (await fetchPage()).text();
+  const scripts = [...page.matchAll(/<script src="([^"]+)"/g)].map(([, path]) => new URL(path, pageUrl).href);
+  await Promise.allSettled(scripts.map(keepFile));
+  await self.skipWaiting();
+}
+
+self.addEventListener("install", (event) => event.waitUntil(install()));
 
 self.addEventListener("message", (event) =>
   event.waitUntil(Promise.allSettled(event.data.filter(isAppFile).map(keepFile))),
