@@ -9,9 +9,9 @@ import type { MarianFile } from "./marian-file";
 import { BOOL, FLOAT, INT64, OnnxGraph, UINT8, type Value } from "./onnx-graph";
 import { chooseAmong } from "./output-layer";
 
-export const MAX_GUESSES = 6;
-/** A guess less likely than this is checked before anything is built on it. */
-const SURE_ENOUGH = 0.85;
+export const MAX_GUESSES = 8;
+/** Where the next token is a rare one, no common token stands out. A guess that leads by less is checked at once. */
+const SURE_LEAD = 8.8;
 
 export type Embed = (graph: OnnxGraph, tokens: Value) => Value;
 
@@ -95,10 +95,11 @@ function guess(round: OnnxGraph, decoder: Decoder, open: Value, start: Progress)
   const { state, cells } = runLayers(step, { ...decoder, sources }, ofOpen("paddingBias"), from);
   const { token, logit, blockLogits } = chooseAmong("common", step, decoder, { state, rank: 2 });
 
-  const likelihood = step.op("ReduceMax", [step.op("Softmax", [blockLogits])], { keepdims: 0 });
+  const lead = step.op("Sub", [logit, step.op("ReduceMean", [blockLogits], { keepdims: 0 })]);
+  const isSure = step.op("Greater", [lead, step.float(SURE_LEAD)]);
   // The end token is 0.
-  const isUnfinished = step.op("Cast", [step.op("ReduceMin", [token], { keepdims: 0 })], { to: BOOL });
-  const goesOn = step.op("And", [isUnfinished, step.op("Greater", [likelihood, step.float(SURE_ENOUGH)])]);
+  const eachGoesOn = step.op("And", [isSure, step.op("Cast", [token], { to: BOOL })]);
+  const goesOn = step.op("Gather", [eachGoesOn, step.integer(0)]);
   const position = step.op("Add", [from.position, step.integers(1)]);
   closeLoopBody(step, goesOn, { position, previous: decoder.embed(step, token), cells });
   step.output(step.op("Identity", [from.position]), INT64, 1);
