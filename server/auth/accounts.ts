@@ -1,6 +1,6 @@
 import type { AccountHistory, User, UserCard } from "@business-messaging/contract";
 import type { Core } from "../core";
-import { statement, type Slots } from "../db/statement";
+import { lookup } from "../db/lookup";
 import { toIso } from "../platform/clock";
 import { byId } from "../platform/collections";
 import { found } from "../platform/refusal";
@@ -9,7 +9,7 @@ import { recentAttempts } from "./attempts";
 
 const entriesShown = 10;
 
-const selectAccounts = statement((slots: Slots<string[]>, db) =>
+const selectAccounts = lookup("id", (slots, db) =>
   db
     .selectFrom("users")
     .leftJoin("signInLocks", "account", "id")
@@ -19,7 +19,6 @@ const selectAccounts = statement((slots: Slots<string[]>, db) =>
 
 /** Adds to a page of members what the roster does not hold: the lock, the balance and whether there is a password. */
 export async function describeUsers({ db, clock }: Core, members: readonly Member[]): Promise<User[]> {
-  if (members.length === 0) return [];
   const ids = members.map(({ id }) => id);
   const accounts = byId(await selectAccounts(db, ids));
   return members.map((member) => {

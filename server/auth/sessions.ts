@@ -1,9 +1,8 @@
 import type { Core } from "../core";
 import { rowsPerStatement, toFlag } from "../db/columns";
-import { statement, type Slots } from "../db/statement";
+import { lookup } from "../db/lookup";
 import type { Transaction } from "../db/transaction";
 import type { SessionCaller } from "../http/route";
-import { createBatcher } from "../platform/batcher";
 import { day, minute } from "../platform/clock";
 import { byId } from "../platform/collections";
 import { newId } from "../platform/ids";
@@ -13,7 +12,7 @@ import { digest, newToken } from "./secrets";
 const idleLimit = 90 * day;
 const lastUsePrecision = 5 * minute;
 
-const selectSessions = statement((slots: Slots<string[]>, db) =>
+const selectSessions = lookup("tokenHash", (slots, db) =>
   db
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.userId")
@@ -25,16 +24,6 @@ const selectSessions = statement((slots: Slots<string[]>, db) =>
 export class Sessions {
   /** Uses that are not written yet, by session id. They are saved together, so a request never waits for a write. */
   private readonly unsavedUses = new Map<string, { userId: string; at: number }>();
-
-  /** Requests that arrive together share a query, which starts after each of them came. */
-  private readonly findByHash = createBatcher(
-    async (hashes: string[]) => {
-      const rows = await selectSessions(this.core.db, hashes);
-      const byHash = new Map(rows.map((row) => [row.tokenHash, row]));
-      return hashes.map((hash) => byHash.get(hash));
-    },
-    { capacity: rowsPerStatement },
-  );
 
   constructor(private readonly core: Core) {}
 
@@ -56,7 +45,7 @@ export class Sessions {
   }
 
   async authenticate(token: string): Promise<SessionCaller | null> {
-    const session = await this.findByHash(digest(token));
+    const [session] = await selectSessions(this.core.db, [digest(token)]);
     if (!session) return null;
     const now = this.core.clock.now();
     const idleFor = now - Math.max(session.lastUsedAt, this.unsavedUses.get(session.id)?.at ?? 0);

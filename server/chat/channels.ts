@@ -6,7 +6,7 @@ import {
   type PageQuery,
 } from "@business-messaging/contract";
 import { sql } from "kysely";
-import { statement, type Slots } from "../db/statement";
+import { lookup } from "../db/lookup";
 import { everyoneByName, searchByName } from "../directory/name-search";
 import type { Caller } from "../http/route";
 import { byId, groupBy } from "../platform/collections";
@@ -29,7 +29,7 @@ import {
 
 type Summary = ConversationSummary & Pick<Channel, "awaitingConfirmation">;
 
-const selectAwaiting = statement((slots: Slots<string[]>, db) =>
+const selectAwaiting = lookup("userId", (slots, db) =>
   db
     .selectFrom("recipients")
     .select(["messageId", "userId", "channelId", "createdAt"])
@@ -50,7 +50,7 @@ async function loadSummaries(
   const inChannels = places.flatMap(({ conversation, access }) =>
     conversation.kind === "channel" ? access.userId : [],
   );
-  const awaiting = inChannels.length > 0 ? await selectAwaiting(context.db, [...new Set(inChannels)]) : [];
+  const awaiting = await selectAwaiting(context.db, [...new Set(inChannels)]);
   const pinned = groupBy(
     awaiting.sort((a, b) => a.createdAt - b.createdAt),
     placeKey,
@@ -125,16 +125,13 @@ export async function readChannel(context: ChatContext, reader: Caller, channelI
   return (await describeChannels(context, reader.roster, [place], reader.user.readsLanguage))[0]!;
 }
 
-const selectDirectOf = statement((slots: Slots<string>, db) => {
+const selectDirectOf = lookup("userId", (slots, db) => {
   const where = (column: "firstUserId" | "secondUserId") =>
     db
       .selectFrom("conversations")
       .selectAll()
-      .where(
-        column,
-        "=",
-        slots.value((userId) => userId),
-      )
+      .select(`${column} as userId`)
+      .where(slots.isAmong(column, (userIds) => userIds))
       .where("secondUserId", "is not", null);
   return where("firstUserId").unionAll(where("secondUserId"));
 });
@@ -147,7 +144,7 @@ export async function listChannels(
 ): Promise<Page<Channel>> {
   const { user, roster } = reader;
   const [after = ""] = readCursor(query.cursor, ["string"]) ?? [];
-  const direct = await selectDirectOf(context.db, user.id);
+  const direct = await selectDirectOf(context.db, [user.id]);
   const all: Conversation[] = [
     ...roster.channelsOf(user).map(({ id }) => channelConversation(user.orgId, id)),
     ...direct,

@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 import { v5 as nameBasedId } from "uuid";
 import { inLockOrder } from "../db/lock-order";
+import { lookup } from "../db/lookup";
 import { everyRow, namesOf, statement, type Slots } from "../db/statement";
 import type { Queries } from "../db/tables";
 import type { ConversationRow } from "../db/tables/chat";
@@ -50,7 +51,7 @@ export function isThreadId(channelId: string): boolean {
   return channelId.startsWith(threadPrefix);
 }
 
-export const selectConversations = statement((slots: Slots<readonly string[]>, db) =>
+export const selectConversations = lookup("id", (slots, db) =>
   db
     .selectFrom("conversations")
     .selectAll()
@@ -70,8 +71,8 @@ export async function findConversations(
     if (roster.structure.channels.has(id)) conversations.set(id, channelConversation(orgId, id));
     else stored.push(id);
   }
-  const rows = stored.length > 0 ? await selectConversations(db, stored) : [];
-  for (const { clock: _, ...row } of rows) if (row.orgId === orgId) conversations.set(row.id, row);
+  for (const { clock: _, ...row } of await selectConversations(db, stored))
+    if (row.orgId === orgId) conversations.set(row.id, row);
   return conversations;
 }
 

@@ -1,6 +1,7 @@
 import type { Message } from "@business-messaging/contract";
 import { sql } from "kysely";
 import type { Json } from "../db/columns";
+import { lookup } from "../db/lookup";
 import { statement, type Slots } from "../db/statement";
 import type { Queries } from "../db/tables";
 import type { MessageRow } from "../db/tables/chat";
@@ -28,7 +29,7 @@ export function sourceTextOf(orgId: string, { id, body, sourceLang, channelId }:
   return { kind: "message", textId: id, orgId, body, sourceLang, lane: channelId };
 }
 
-const selectMessages = statement((slots: Slots<string[]>, db) =>
+const selectMessages = lookup("id", (slots, db) =>
   db
     .selectFrom("messages")
     .selectAll()
@@ -37,11 +38,10 @@ const selectMessages = statement((slots: Slots<string[]>, db) =>
 
 /** By id, with no check of who may see them. */
 export async function loadMessages(db: Queries, ids: Iterable<string>): Promise<Map<string, MessageRow>> {
-  const wanted = [...ids];
-  return byId(wanted.length > 0 ? await selectMessages(db, wanted) : []);
+  return byId(await selectMessages(db, [...ids]));
 }
 
-const selectAudiences = statement((slots: Slots<string[]>, db) =>
+const selectAudiences = lookup("messageId", (slots, db) =>
   db
     .selectFrom("recipients")
     .select(["messageId", "userId"])
@@ -55,8 +55,7 @@ export async function loadAudiences(
 ): Promise<Map<string | null, Set<string>>> {
   const ids = messages.flatMap(({ audienceId }) => audienceId ?? []);
   const audiences = new Map<string | null, Set<string>>(ids.map((id) => [id, new Set()]));
-  const rows = ids.length > 0 ? await selectAudiences(db, ids) : [];
-  for (const { messageId, userId } of rows) audiences.get(messageId)!.add(userId);
+  for (const { messageId, userId } of await selectAudiences(db, ids)) audiences.get(messageId)!.add(userId);
   return audiences;
 }
 

@@ -65,6 +65,14 @@ export function namesOf<Types extends object>(types: Types): (keyof Types)[] {
   return Object.keys(types) as (keyof Types)[];
 }
 
+const knownToBePostgres = new WeakMap<Queries, boolean>();
+
+/** Remembered, since Kysely builds an introspector each time it is asked for one. */
+export function isPostgres(db: Queries): boolean {
+  if (!knownToBePostgres.has(db)) knownToBePostgres.set(db, db.introspection instanceof PostgresIntrospector);
+  return knownToBePostgres.get(db)!;
+}
+
 export type Statement<Input, Row> = (db: Queries, input: Input) => Promise<Row[]>;
 
 /** A query that is built once, for busy paths and long lists. Building a small query costs as much as running it. */
@@ -73,9 +81,9 @@ export function statement<Input, Row>(
 ): Statement<Input, Row> {
   const byEngine = new Map<boolean, CompiledQuery<Row>>();
   return async (db, input) => {
-    const isPostgres = db.introspection instanceof PostgresIntrospector;
-    let query = byEngine.get(isPostgres);
-    if (!query) byEngine.set(isPostgres, (query = build(new Slots(isPostgres), db).compile(db)));
+    const onPostgres = isPostgres(db);
+    let query = byEngine.get(onPostgres);
+    if (!query) byEngine.set(onPostgres, (query = build(new Slots(onPostgres), db).compile(db)));
     const parameters = query.parameters.map((each) => (each instanceof Slot ? each.fill(input) : each));
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };

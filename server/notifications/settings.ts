@@ -1,23 +1,19 @@
 import type { NotificationSettings, NotificationSettingsChange } from "@business-messaging/contract";
 import type { Core } from "../core";
-import { statement, type Slots } from "../db/statement";
+import { lookup } from "../db/lookup";
 import type { Queries } from "../db/tables";
 
-const selectSettings = statement((slots: Slots<string>, db) =>
+const selectSettings = lookup("id", (slots, db) =>
   db
     .selectFrom("users")
     .leftJoin("notificationSettings", "notificationSettings.userId", "users.id")
     .leftJoin("mutedChannels", "mutedChannels.userId", "users.id")
-    .select(["mutedTopics", "quietStart", "quietEnd", "channelId"])
-    .where(
-      "users.id",
-      "=",
-      slots.value((userId) => userId),
-    ),
+    .select(["users.id", "mutedTopics", "quietStart", "quietEnd", "channelId"])
+    .where(slots.isAmong("users.id", (userIds) => userIds)),
 );
 
 export async function readSettings(db: Queries, userId: string): Promise<NotificationSettings> {
-  const rows = await selectSettings(db, userId);
+  const rows = await selectSettings(db, [userId]);
   const [row] = rows;
   return {
     mutedTopics: JSON.parse(row?.mutedTopics ?? "[]"),
