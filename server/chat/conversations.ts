@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { v5 as nameBasedId } from "uuid";
 import { inLockOrder } from "../db/lock-order";
 import { lookup } from "../db/lookup";
-import { everyRow, namesOf, statement, type Slots } from "../db/statement";
+import { statement, type Slots } from "../db/statement";
 import type { Queries } from "../db/tables";
 import type { ConversationRow } from "../db/tables/chat";
 import type { Transaction } from "../db/transaction";
@@ -79,15 +79,8 @@ export async function findConversations(
 /** Each wanted clock is `before` plus the number of times to take. */
 const advanceClocks = statement((slots: Slots<{ wanted: ConversationRow[]; before: number }>, db) => {
   const advanced = sql<number>`conversations.clock + excluded.clock - ${slots.value(({ before }) => before)}`;
-  return db
-    .insertInto("conversations")
-    .columns(namesOf(columnTypes))
-    .expression(
-      db
-        .selectFrom(slots.given(({ wanted }) => wanted, columnTypes))
-        .selectAll()
-        .where(everyRow),
-    )
+  return slots
+    .insertGiven(db, "conversations", ({ wanted }) => wanted, columnTypes)
     .onConflict((conflict) =>
       conflict.column("id").doUpdateSet({
         clock: sql`case when ${advanced} > excluded.clock then ${advanced} else excluded.clock end`,

@@ -2,6 +2,7 @@ import { sql } from "kysely";
 import { inLockOrder } from "../db/lock-order";
 import { everyRow, statement, type Slots } from "../db/statement";
 import type { Transaction } from "../db/transaction";
+import { readColumns, type Read } from "../notifications/push-gateway";
 import { createBatcher } from "../platform/batcher";
 import { groupBy } from "../platform/collections";
 import { Refusal } from "../platform/refusal";
@@ -11,17 +12,7 @@ import type { ChatContext } from "./context";
 import { findConversations } from "./conversations";
 import { accessColumns, accessOf, visibleToGiven, type Access } from "./visibility";
 
-interface Place {
-  userId: string;
-  channelId: string;
-}
-
-interface Read extends Place {
-  through: number;
-}
-
-const readColumns = { userId: "text", channelId: "text", through: "bigint" } as const;
-export const placeKey = ({ channelId, userId }: Place): string => `${channelId} ${userId}`;
+export const placeKey = ({ channelId, userId }: Omit<Read, "through">): string => `${channelId} ${userId}`;
 
 /** The furthest read of each cursor, since one statement may change a row only once. */
 function furthest<Each extends Read>(reads: readonly Each[]): Each[] {

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import type { BusEvent } from "../db/bus";
 import { toFlag } from "../db/columns";
-import { namesOf, statement, type Slots } from "../db/statement";
+import { statement, type Slots } from "../db/statement";
 import type { MessageRow, RecipientRow } from "../db/tables/chat";
 import type { Transaction } from "../db/transaction";
 import { byId, groupBy } from "../platform/collections";
@@ -54,24 +54,14 @@ const hasConversation = sql<boolean>`coalesce(
   (select 1 from conversations where conversations.id = given."channelId" and conversations.kind <> 'channel')) = 1`;
 
 const insertNewMessages = statement((slots: Slots<MessageRow[]>, db) =>
-  db
-    .insertInto("messages")
-    .columns(namesOf(newMessageColumns))
-    .expression(
-      db
-        .selectFrom(slots.given((rows) => rows, newMessageColumns))
-        .selectAll()
-        .where(hasConversation),
-    )
+  slots
+    .insertGiven(db, "messages", (rows) => rows, newMessageColumns, hasConversation)
     .onConflict((conflict) => conflict.columns(["senderId", "clientId"]).doNothing())
     .returning("id"),
 );
 
 const insertRecipients = statement((slots: Slots<RecipientRow[]>, db) =>
-  db
-    .insertInto("recipients")
-    .columns(namesOf(recipientColumns))
-    .expression(db.selectFrom(slots.given((rows) => rows, recipientColumns)).selectAll()),
+  slots.insertGiven(db, "recipients", (rows) => rows, recipientColumns),
 );
 
 /** Gives each row its time, and answers with those stored: a clientId that its sender has used before is passed over. */

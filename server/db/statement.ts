@@ -3,9 +3,12 @@ import {
   sql,
   type AliasedRawBuilder,
   type CompiledQuery,
+  type Expression,
+  type InsertQueryBuilder,
+  type InsertResult,
   type RawBuilder,
 } from "kysely";
-import type { Queries } from "./tables";
+import type { Queries, Tables } from "./tables";
 
 export type ColumnTypes<Row> = {
   [Name in keyof Row]?: NonNullable<Row[Name]> extends number ? "bigint" : "text";
@@ -57,13 +60,23 @@ export class Slots<Input> {
       "given",
     );
   }
+
+  /** Inserts such rows, or those of them that meet `condition`, into the columns that `types` names. */
+  insertGiven<Table extends keyof Tables, Row extends Tables[Table]>(
+    db: Queries,
+    table: Table,
+    rowsOf: (input: Input) => readonly Row[],
+    types: ColumnTypes<Row>,
+    condition: Expression<boolean> = everyRow,
+  ): InsertQueryBuilder<Tables, Table, InsertResult> {
+    return db
+      .insertInto(table)
+      .columns(Object.keys(types) as (keyof Tables[Table] & string)[])
+      .expression(sql`select * from ${this.given(rowsOf, types)} where ${condition}`);
+  }
 }
 
 export const everyRow = sql<boolean>`true`;
-
-export function namesOf<Types extends object>(types: Types): (keyof Types)[] {
-  return Object.keys(types) as (keyof Types)[];
-}
 
 const knownToBePostgres = new WeakMap<Queries, boolean>();
 

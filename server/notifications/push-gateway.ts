@@ -6,7 +6,7 @@ import {
 } from "@business-messaging/contract";
 import { sql } from "kysely";
 import type { Core } from "../core";
-import { namesOf, statement, type Slots } from "../db/statement";
+import { statement, type Slots } from "../db/statement";
 import type { NotificationRow } from "../db/tables/notifications";
 import type { Transaction } from "../db/transaction";
 import { minute } from "../platform/clock";
@@ -26,11 +26,14 @@ export interface Push {
   payload: PushPayload;
 }
 
-interface Read {
+/** How far someone has read a conversation. */
+export interface Read {
   userId: string;
   channelId: string;
   through: number;
 }
+
+export const readColumns = { userId: "text", channelId: "text", through: "bigint" } as const;
 
 export interface PushGateway {
   /** Notes a device's token for a user. */
@@ -79,10 +82,7 @@ const rowColumns = {
 } as const;
 
 const insertNotifications = statement((slots: Slots<NotificationRow[]>, db) =>
-  db
-    .insertInto("notifications")
-    .columns(namesOf(rowColumns))
-    .expression(db.selectFrom(slots.given((rows) => rows, rowColumns)).selectAll()),
+  slots.insertGiven(db, "notifications", (rows) => rows, rowColumns),
 );
 
 const markSeenThrough = statement(
@@ -90,7 +90,7 @@ const markSeenThrough = statement(
     update notifications set "readAt" = ${slots.value(({ now }) => now)}, "mailDueAt" = null
     from (
       select distinct seen."userId", seen."createdAt", seen.id
-      from ${slots.given(({ reads }) => reads, { userId: "text", channelId: "text", through: "bigint" })}
+      from ${slots.given(({ reads }) => reads, readColumns)}
       left join notifications as seen on seen."readAt" is null and seen."userId" = given."userId"
         and seen."channelId" = given."channelId" and seen."createdAt" <= given.through
     ) as found

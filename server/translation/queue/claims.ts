@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import { rowsPerStatement, toFlag } from "../../db/columns";
-import { everyRow, namesOf, statement, type Slots } from "../../db/statement";
+import { statement, type Slots } from "../../db/statement";
 import type { Queries } from "../../db/tables";
 import type { TranslationRow } from "../../db/tables/translation";
 import { chunked, groupBy } from "../../platform/collections";
@@ -96,15 +96,8 @@ const owedColumns = {
 } as const;
 
 const upsertOwed = statement((slots: Slots<TranslationRow[]>, db) =>
-  db
-    .insertInto("translations")
-    .columns(namesOf(owedColumns))
-    .expression(
-      db
-        .selectFrom(slots.given((rows) => rows, owedColumns))
-        .selectAll()
-        .where(everyRow),
-    )
+  slots
+    .insertGiven(db, "translations", (rows) => rows, owedColumns)
     .onConflict((conflict) =>
       conflict
         .columns(["textId", "language"])
